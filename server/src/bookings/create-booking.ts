@@ -1,0 +1,60 @@
+import type { Booking, NewBooking } from "@remada/core/api/bookings";
+import { DomainError } from "@remada/core/errors";
+import { findBookingBlocker } from "@remada/core/rules/booking-rules";
+import { countCredits, selectPackageToDraw } from "@remada/core/rules/credit-rules";
+import { sql } from "drizzle-orm";
+
+import { lockActiveStudent } from "../accounts/lock-student";
+import { resolveStudentId } from "../accounts/visibility";
+import type { Context } from "../context";
+import { recordMovements } from "../credits/ledger";
+import { adjustLessonsUsed, listPackages } from "../credits/packages";
+import { cacheQuery, requireRow } from "../database/queries";
+import { writeNotices } from "../notices/write-notices";
+import { adjustBookedCount, lockSlot } from "../slots/occupancy";
+import { bookings } from "./tables";
+
+const getInsertQuery = cacheQuery((db) =>
+  db
+    .insert(bookings)
+    .values({
+      slot_id: sql.placeholder("slot_id"),
+      student_id: sql.placeholder("student_id"),
+      package_id: sql.placeholder("package_id"),
+      booked_by: sql.placeholder("booked_by"),
+      created_at: sql.placeholder("created_at"),
+    })
+    .returning()
+    .prepare("insert_booking"),
+);
+
+export async function createBooking(context: Context, request: NewBooking): Promise<Booking> {
+  const { db, actor, now } = context;
+  const studentId = await resolveStudentId(context, request.student_id);
+  const student = await lockActiveStudent(db, studentId);
+  const packages = await listPackages(db, studentId);
+  const slot = await lockSlot(db, request.slot_id, studentId);
+
+  const eligibility = { credits: countCredits(packages, now), hasBooking: slot.has_booking };
+  const blocker = findBookingBlocker(slot, eligibility, now);
+  const lessonPackage = selectPackageToDraw(packages, now);
+  if (blocker || !lessonPackage) throw new DomainError(blocker ?? "no_credits");
+
+  const references = { slot_id: slot.id, student_id: studentId, package_id: lessonPackage.id };
+  const booking = await getInsertQuery(db)
+    .execute({ ...references, booked_by: actor.id, created_at: now.toISOString() })
+    .then(requireRow);
+  await adjustBookedCount(db, [slot.id], 1);
+  await adjustLessonsUsed(db, [lessonPackage.id], 1);
+  await recordMovements(context, [{ ...references, kind: "booking", delta: -1 }]);
+
+  const lesson = { slot_id: slot.id, date: slot.date, start_time: slot.start_time };
+  await writeNotices(context, [
+    { profile_id: studentId, content: { ...lesson, kind: "booking_created" } },
+    {
+      profile_id: slot.teacher_id,
+      content: { ...lesson, kind: "student_booked", student_name: student.name },
+    },
+  ]);
+  return { ...booking, package_expires_on: lessonPackage.expires_on };
+}

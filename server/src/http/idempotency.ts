@@ -1,0 +1,46 @@
+import { createHmac } from "node:crypto";
+
+import { IDEMPOTENCY_KEY_HEADER } from "@remada/core/api/endpoint";
+import { eq, sql } from "drizzle-orm";
+import type { FastifyRequest } from "fastify";
+
+import type { Database } from "../database/connection";
+import { cacheQuery } from "../database/queries";
+import { idempotencyRecords } from "./tables";
+
+/** The key is the HMAC secret and is never stored, so the digest cannot reveal a body's password. */
+export function getRequestDigest(request: FastifyRequest): string | undefined {
+  const key = request.headers[IDEMPOTENCY_KEY_HEADER];
+  if (typeof key !== "string" || key === "") return undefined;
+  return createHmac("sha256", key)
+    .update(JSON.stringify([request.actor.id, request.method, request.url, request.body]))
+    .digest("base64url");
+}
+
+const getInsertQuery = cacheQuery((db) =>
+  db
+    .insert(idempotencyRecords)
+    .values({
+      digest: sql.placeholder("digest"),
+      response: sql.placeholder("response"),
+      created_at: sql.placeholder("now"),
+    })
+    .prepare("insert_idempotency_record"),
+);
+
+export async function storeResponse(
+  db: Database,
+  digest: string,
+  response: unknown,
+  now: Date,
+): Promise<void> {
+  await getInsertQuery(db).execute({ digest, response, now: now.toISOString() });
+}
+
+export async function findStoredResponse(db: Database, digest: string): Promise<unknown> {
+  const [record] = await db
+    .select()
+    .from(idempotencyRecords)
+    .where(eq(idempotencyRecords.digest, digest));
+  return record?.response;
+}

@@ -1,0 +1,12 @@
+import sharp from "sharp";
+
+export function createImage(width: number, height: number) {
+  return sharp({
+    create: { width, height, channels: 3, background: "teal" },
+    limitInputPixels: false,
+  });
+}
+
+export async function createBase64Photo(width = 40, height = 30) {
+  return (await createImage(width, height).jpeg().toBuffer()).toString("base64");
+}
