@@ -85,7 +85,7 @@ export const slotCancellationSchema = z.strictObject({
   confirm: confirmField,
 });
 
-const substitutionSchema = z.strictObject({
+export const substitutionSchema = z.strictObject({
   teacher_id: idField.nullable(),
   confirm: confirmField,
 });

@@ -1,0 +1,50 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { createAsyncStoragePersister } from "@tanstack/query-async-storage-persister";
+import { QueryClient } from "@tanstack/react-query";
+import {
+  persistQueryClientRestore,
+  persistQueryClientSubscribe,
+} from "@tanstack/react-query-persist-client";
+
+import { USER_KEY_PREFIX } from "../session/user-storage";
+import { type CacheFamily, type ChangeKind, STALE_FAMILIES } from "./cache-keys";
+import { deserializeCache, serializeCache } from "./cache-serialization";
+
+const CACHE_FORMAT_VERSION = "1";
+
+// networkMode "always": a request is sent or fails at once. Nothing is queued for later.
+export const serverCache = new QueryClient({
+  defaultOptions: {
+    queries: { networkMode: "always", retry: false, staleTime: 20_000, gcTime: Infinity },
+    mutations: { networkMode: "always", gcTime: 0 },
+  },
+});
+
+export function refreshAfterChange(change: ChangeKind): Promise<void> {
+  const families: CacheFamily[] = STALE_FAMILIES[change];
+  return serverCache.invalidateQueries({
+    predicate: ({ queryKey }) => families.includes(queryKey[0] as CacheFamily),
+  });
+}
+
+/** Restores a user's cache and keeps saving it. The returned function stops that and deletes it. */
+export async function persistCache(profileId: string): Promise<() => Promise<void>> {
+  const persister = createAsyncStoragePersister({
+    storage: AsyncStorage,
+    key: `${USER_KEY_PREFIX}cache.${profileId}`,
+    serialize: serializeCache,
+    deserialize: deserializeCache,
+  });
+  const options = { queryClient: serverCache, persister, buster: CACHE_FORMAT_VERSION };
+
+  // The library deletes a damaged cache before it rejects.
+  await persistQueryClientRestore({ ...options, maxAge: Infinity }).catch(() => {});
+  const unsubscribe = persistQueryClientSubscribe({
+    ...options,
+    dehydrateOptions: { shouldDehydrateQuery: (query) => query.state.data !== undefined },
+  });
+  return async () => {
+    unsubscribe();
+    await persister.removeClient();
+  };
+}
