@@ -1,0 +1,12 @@
+import type { ReactNode } from "react";
+
+import { RecordGate } from "@/components/layout/query-view";
+import { ReportForm } from "@/components/reports/report-form";
+import { useReports } from "@/hooks/queries/use-reports";
+import { selectQueryItem } from "@/hooks/queries/use-screen-query";
+import { useRouteId } from "@/hooks/use-route-params";
+
+export default function EditReportScreen(): ReactNode {
+  const query = selectQueryItem(useReports(), useRouteId());
+  return <RecordGate query={query}>{(report) => <ReportForm report={report} />}</RecordGate>;
+}
