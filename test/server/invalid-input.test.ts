@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 
 import { endpoints } from "@remada/core/api/endpoints";
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { expect } from "vitest";
 
 import { createSampleRequests, toSendArguments } from "../support/sample-requests";

@@ -23,6 +23,7 @@ async function startCluster() {
 }
 
 export const test = baseTest.extend<{ cluster: Awaited<ReturnType<typeof startCluster>> }>({
+  // eslint-disable-next-line no-empty-pattern -- Vitest reads fixture dependencies from this pattern.
   cluster: async ({}, provide) => {
     const cluster = await startCluster();
     await provide(cluster);
