@@ -18,6 +18,7 @@ export async function signInUser(baseUrl: string, email: string, password: strin
     ...client,
     id: profile.id as string,
     name: profile.name as string,
+    role: profile.role as string,
     email,
     password,
     token: token as string,

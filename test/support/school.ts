@@ -1,4 +1,3 @@
-import { toInstant } from "@remada/core/rio-time";
 import { restoreAdmin } from "@remada/server/accounts/restore-admin";
 import { createServer } from "@remada/server/create-server";
 import { connectDatabase } from "@remada/server/database/connection";
@@ -6,7 +5,8 @@ import { migrateDatabase } from "@remada/server/migrate";
 import { parseSettings } from "@remada/server/settings";
 
 import { findViolations } from "./invariants";
-import { createSchoolActions, signInUser, TODAY } from "./school-actions";
+import { createSchoolActions, signInUser } from "./school-actions";
+import { createTestClock } from "./test-clock";
 import { createThrowawayDatabase } from "./throwaway-database";
 
 const ADMIN = { email: "owner@example.com", name: "School Owner" };
@@ -34,10 +34,9 @@ export async function createSchoolDatabase(getNow: () => Date) {
   };
 }
 
-/** Starts the real server on an empty database. Its clock stands at TODAY 08:00 until moved. */
+/** Starts the real server on an empty database. */
 export async function startEmptySchool(environment: Record<string, string> = {}) {
-  let now = toInstant(TODAY, "08:00");
-  const getNow = () => now;
+  const { getNow, setClock } = createTestClock();
   const database = await createSchoolDatabase(getNow);
   const settings = parseSettings({
     DATABASE_URL: database.databaseUrl,
@@ -52,9 +51,7 @@ export async function startEmptySchool(environment: Record<string, string> = {})
     url,
     getNow,
     getApp: () => app,
-    setClock: (date: string, time: string, offsetMs = 0) => {
-      now = new Date(toInstant(date, time).getTime() + offsetMs);
-    },
+    setClock,
     stopServer: async () => {
       const closing = app.close();
       app.server.closeAllConnections();

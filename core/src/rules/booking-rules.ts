@@ -1,6 +1,7 @@
 import type { Role } from "../api/endpoint";
 import { DomainError } from "../errors";
 import { addMilliseconds, HOUR_MS } from "../rio-time";
+import { countCredits, type PackageBalance, selectPackageToDraw } from "./credit-rules";
 import { getStartInstant, type SlotStart, type SlotState } from "./slot-rules";
 
 const BOOKING_CUTOFF_MS = HOUR_MS;
@@ -26,6 +27,22 @@ export function findBookingBlocker(
 ): BookingBlocker | null {
   if (student.hasBooking) return "already_booked";
   return findSlotBlocker(slot, now) ?? (student.credits < 1 ? "no_credits" : null);
+}
+
+/** Returns the package that pays for a booking. Throws the blocker if there is one. */
+export function selectPackageForBooking<Package extends PackageBalance>(
+  slot: SlotState,
+  { packages, hasBooking }: { packages: Package[]; hasBooking: boolean },
+  now: Date,
+): Package {
+  const blocker = findBookingBlocker(
+    slot,
+    { credits: countCredits(packages, now), hasBooking },
+    now,
+  );
+  const lessonPackage = selectPackageToDraw(packages, now);
+  if (blocker || !lessonPackage) throw new DomainError(blocker ?? "no_credits");
+  return lessonPackage;
 }
 
 export function getCancellationDeadline(slot: SlotStart): Date {

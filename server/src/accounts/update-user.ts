@@ -6,11 +6,11 @@ import { hasStarted } from "@remada/core/rules/slot-rules";
 import { eq } from "drizzle-orm";
 
 import { revokeAllSessions } from "../auth/sessions";
-import { findActiveBookings, toLessonEffects } from "../bookings/active-bookings";
+import { findActiveBookings } from "../bookings/active-bookings";
 import { cancelBookings } from "../bookings/cancel-bookings";
 import { bookings } from "../bookings/tables";
 import type { Context } from "../context";
-import { requireConfirmation } from "../http/confirmation";
+import { requireConfirmation, toLessonEffects } from "../http/confirmation";
 import { applyHandover, planHandover } from "../timetable/handover";
 import { describeAccountChange, recordAccountEvents } from "./events";
 import { getProfile } from "./profile-view";

@@ -1,5 +1,5 @@
 import type { Booking } from "@remada/core/api/bookings";
-import type { AffectedStudent, LessonEffect, LessonOutcome } from "@remada/core/api/confirmation";
+import type { AffectedStudent } from "@remada/core/api/confirmation";
 import { and, eq, getTableColumns, type SQL, sql } from "drizzle-orm";
 
 import { profiles } from "../accounts/tables";
@@ -53,17 +53,6 @@ export async function getBookingDetail(db: Database, bookingId: string): Promise
 /** Lists the bookings with status "booked" that match `filter`, earliest lesson first. */
 export async function findActiveBookings(db: Database, filter: SQL): Promise<BookingDetail[]> {
   return selectBookingDetails(db, and(isNotCancelled, eq(bookings.status, "booked"), filter));
-}
-
-/** Groups bookings by slot for a confirmation. */
-export function toLessonEffects(details: BookingDetail[], outcome: LessonOutcome): LessonEffect[] {
-  const lessons = new Map<string, LessonEffect>();
-  for (const { slot_id, date, start_time, student_id, name } of details) {
-    const lesson = lessons.get(slot_id) ?? { slot_id, date, start_time, outcome, students: [] };
-    lesson.students.push({ id: student_id, name });
-    lessons.set(slot_id, lesson);
-  }
-  return [...lessons.values()];
 }
 
 export function toAffectedStudent(

@@ -1,7 +1,5 @@
 import type { Booking, NewBooking } from "@remada/core/api/bookings";
-import { DomainError } from "@remada/core/errors";
-import { findBookingBlocker } from "@remada/core/rules/booking-rules";
-import { countCredits, selectPackageToDraw } from "@remada/core/rules/credit-rules";
+import { selectPackageForBooking } from "@remada/core/rules/booking-rules";
 import { sql } from "drizzle-orm";
 
 import { lockActiveStudent } from "../accounts/lock-student";
@@ -34,11 +32,11 @@ export async function createBooking(context: Context, request: NewBooking): Prom
   const student = await lockActiveStudent(db, studentId);
   const packages = await listPackages(db, studentId);
   const slot = await lockSlot(db, request.slot_id, studentId);
-
-  const eligibility = { credits: countCredits(packages, now), hasBooking: slot.has_booking };
-  const blocker = findBookingBlocker(slot, eligibility, now);
-  const lessonPackage = selectPackageToDraw(packages, now);
-  if (blocker || !lessonPackage) throw new DomainError(blocker ?? "no_credits");
+  const lessonPackage = selectPackageForBooking(
+    slot,
+    { packages, hasBooking: slot.has_booking },
+    now,
+  );
 
   const references = { slot_id: slot.id, student_id: studentId, package_id: lessonPackage.id };
   const booking = await getInsertQuery(db)

@@ -4,12 +4,12 @@ import { getRioDate, listDates } from "@remada/core/rio-time";
 import { hasStarted } from "@remada/core/rules/slot-rules";
 import { eq, inArray } from "drizzle-orm";
 
-import { findActiveBookings, toLessonEffects } from "../bookings/active-bookings";
+import { findActiveBookings } from "../bookings/active-bookings";
 import { cancelBookings } from "../bookings/cancel-bookings";
 import type { Context } from "../context";
 import type { Database } from "../database/connection";
 import { requireRow } from "../database/queries";
-import { requireConfirmation } from "../http/confirmation";
+import { requireConfirmation, toLessonEffects } from "../http/confirmation";
 import { slots } from "../timetable/tables";
 import { closedDays } from "./tables";
 

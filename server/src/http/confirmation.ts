@@ -1,4 +1,5 @@
-import type { ChangeEffect } from "@remada/core/api/confirmation";
+import type { ChangeEffect, LessonEffect, LessonOutcome } from "@remada/core/api/confirmation";
+import type { LessonReference } from "@remada/core/api/notices";
 import { DomainError } from "@remada/core/errors";
 
 import { hashText } from "./digest";
@@ -19,4 +20,17 @@ export function requireConfirmation(partialEffect: Partial<ChangeEffect>, confir
   if (confirm !== digest) {
     throw new DomainError("confirmation_required", { ...effect, confirm: digest });
   }
+}
+
+type BookedStudent = LessonReference & { student_id: string; name: string };
+
+/** Groups bookings by slot for a confirmation. */
+export function toLessonEffects(bookings: BookedStudent[], outcome: LessonOutcome): LessonEffect[] {
+  const lessons = new Map<string, LessonEffect>();
+  for (const { slot_id, date, start_time, student_id, name } of bookings) {
+    const lesson = lessons.get(slot_id) ?? { slot_id, date, start_time, outcome, students: [] };
+    lesson.students.push({ id: student_id, name });
+    lessons.set(slot_id, lesson);
+  }
+  return [...lessons.values()];
 }

@@ -4,12 +4,12 @@ import { DomainError } from "@remada/core/errors";
 import { assertCapacityCoversBookings, hasStarted } from "@remada/core/rules/slot-rules";
 import { and, eq, not } from "drizzle-orm";
 
-import { findActiveBookings, toLessonEffects } from "../bookings/active-bookings";
+import { findActiveBookings } from "../bookings/active-bookings";
 import { cancelBookings } from "../bookings/cancel-bookings";
 import type { Context } from "../context";
 import type { Database } from "../database/connection";
 import { requireRow } from "../database/queries";
-import { requireConfirmation } from "../http/confirmation";
+import { requireConfirmation, toLessonEffects } from "../http/confirmation";
 import { applySlotPlans } from "../timetable/apply-plans";
 import { findSlotConflicts } from "../timetable/conflicts";
 import { planSlot } from "../timetable/slot-plan";

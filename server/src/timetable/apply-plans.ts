@@ -7,11 +7,10 @@ import {
   type BookingDetail,
   findActiveBookings,
   toAffectedStudent,
-  toLessonEffects,
 } from "../bookings/active-bookings";
 import { cancelBookings } from "../bookings/cancel-bookings";
 import type { Context } from "../context";
-import { requireConfirmation } from "../http/confirmation";
+import { requireConfirmation, toLessonEffects } from "../http/confirmation";
 import { toLessonReference, writeNotices } from "../notices/write-notices";
 import { hasSameTiming, type SlotPlan } from "./slot-plan";
 import { slots, type StoredSlot } from "./tables";
