@@ -2,6 +2,14 @@ import Bugsnag, { type Config, type Event } from "@bugsnag/expo";
 
 import type { CrashReporter, CrashUser } from "./crash-reporter";
 
+// Bugsnag copies a thrown value that is not an Error into one of these metadata sections.
+const THROWN_VALUE_SECTIONS = [
+  "ErrorUtils globalHandler",
+  "promise rejection tracking",
+  "notify()",
+  "error cause",
+];
+
 function removePersonalData(event: Event, user: CrashUser | null): void {
   for (const error of event.errors) {
     // The stack parser reads each further line of a multi-line message as a frame.
@@ -9,13 +17,12 @@ function removePersonalData(event: Event, user: CrashUser | null): void {
       (frame) => frame.lineNumber !== undefined && !error.errorMessage.includes(frame.file),
     );
     error.errorMessage = "";
+    // A thrown plain object's `name` becomes the class.
+    if (!/^\w*Error$/.test(error.errorClass)) error.errorClass = "Error";
   }
   event.breadcrumbs = [];
   event.device.id = undefined;
-  // A promise rejected with a value that is not an Error has that value attached here.
-  event.clearMetadata("promise rejection tracking");
-  event.clearMetadata("ErrorUtils globalHandler");
-  event.clearMetadata("notify()");
+  for (const section of THROWN_VALUE_SECTIONS) event.clearMetadata(section);
   event.setUser(user?.id);
   if (user) event.addMetadata("account", { role: user.role });
 }
