@@ -1,21 +1,17 @@
 import swagger from "@fastify/swagger";
 import type { Endpoint } from "@remada/core/api/endpoint";
 import { endpoints } from "@remada/core/api/endpoints";
-import { compileValidator, toRouteOptions } from "@remada/server/http/route";
+import { compileSerializer, compileValidator, toRouteOptions } from "@remada/server/http/route";
 import { photoEndpoint } from "@remada/server/photos/routes";
 import Fastify from "fastify";
-import {
-  jsonSchemaTransform,
-  jsonSchemaTransformObject,
-  serializerCompiler,
-} from "fastify-type-provider-zod";
+import { jsonSchemaTransform, jsonSchemaTransformObject } from "fastify-type-provider-zod";
 
 import { version } from "../package.json";
 
 export async function generateOpenApiDocument(): Promise<string> {
   const app = Fastify()
     .setValidatorCompiler(compileValidator)
-    .setSerializerCompiler(serializerCompiler);
+    .setSerializerCompiler(compileSerializer);
   await app.register(swagger, {
     openapi: {
       openapi: "3.1.0",

@@ -26,6 +26,7 @@ const ERROR_DEFINITIONS = {
   cancellation_too_late: [409, "The slot starts in less than 2 hours"],
   booking_not_active: [409, "The booking's status does not allow this change"],
   day_already_closed: [409, "Every date in the range is already closed"],
+  too_many_templates: [422, "The timetable would exceed details.limit templates"],
   duplicate_tide: [409, "A tide entry with this date and time exists"],
   payload_too_large: [413, "The request body exceeds the route's size limit"],
   unsupported_media_type: [415, "Content-Type must be application/json"],

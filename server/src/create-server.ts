@@ -3,7 +3,6 @@ import cors from "@fastify/cors";
 import helmet from "@fastify/helmet";
 import { DEFAULT_BODY_LIMIT_BYTES, SERVER_TIME_HEADER } from "@remada/core/api/endpoint";
 import Fastify, { type FastifyInstance, LogController } from "fastify";
-import { serializerCompiler } from "fastify-type-provider-zod";
 
 import { addAccountRoutes } from "./accounts/routes";
 import { addAuthRoutes } from "./auth/routes";
@@ -14,7 +13,7 @@ import { addCreditRoutes } from "./credits/routes";
 import { connectDatabase } from "./database/connection";
 import { addAccessControl } from "./http/access-control";
 import { sendError, sendNotFound, serializeError } from "./http/error-handler";
-import { compileValidator } from "./http/route";
+import { compileSerializer, compileValidator } from "./http/route";
 import { addHealthRoute } from "./maintenance/routes";
 import { addNoticeRoutes } from "./notices/routes";
 import { addPhotoRoute } from "./photos/routes";
@@ -49,7 +48,7 @@ export async function createServer(settings: Settings, clock: Clock): Promise<Fa
 
   app.removeContentTypeParser("text/plain");
   app.setValidatorCompiler(compileValidator);
-  app.setSerializerCompiler(serializerCompiler);
+  app.setSerializerCompiler(compileSerializer);
   app.setErrorHandler(sendError);
   app.setNotFoundHandler(sendNotFound);
   app.addHook("onSend", (_request, reply, _payload, done) => {

@@ -26,7 +26,8 @@ async function listSamples(school) {
   return Object.entries(requests).map(([route, request]) => ({
     route,
     request,
-    sendWith: (changes) => school.admin.send(...toSendArguments(route, { ...request, ...changes })),
+    sendWith: (changes) =>
+      school.admin.sendRequest(...toSendArguments(route, { ...request, ...changes })),
   }));
 }
 

@@ -108,7 +108,7 @@ test.for(cases)("$route admits $allowed", async ({ route, allowed, denied }, { s
     const caller = callers[callerName];
     const request = structuredClone(requests[route]);
     if (route === "PUT /profile/password") request.body.current_password = caller.password;
-    return (await caller.send(...toSendArguments(route, request))).status;
+    return (await caller.sendRequest(...toSendArguments(route, request))).status;
   }
 
   for (const caller of denied) {

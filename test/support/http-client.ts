@@ -2,7 +2,7 @@ export type TestResponse = { status: number; body: any; headers: Headers };
 export type HttpClient = ReturnType<typeof createHttpClient>;
 
 export function createHttpClient(baseUrl: string, token?: string) {
-  async function send(
+  async function sendRequest(
     method: string,
     path: string,
     body?: unknown,
@@ -27,28 +27,30 @@ export function createHttpClient(baseUrl: string, token?: string) {
 
   /** Sends a request and, if the server asks, sends it again confirmed with `choices`. */
   async function sendConfirmed(method: string, path: string, body?: object, choices = {}) {
-    const first = await send(method, path, body);
+    const first = await sendRequest(method, path, body);
     if (first.body.error?.code !== "confirmation_required") return { ...first, effect: undefined };
     const effect = first.body.error.details;
     const confirmation = { ...choices, confirm: effect.confirm };
     const separator = path.includes("?") ? "&" : "?";
     const second =
       method === "DELETE"
-        ? await send(method, `${path}${separator}${new URLSearchParams(confirmation)}`)
-        : await send(method, path, { ...body, ...confirmation });
+        ? await sendRequest(method, `${path}${separator}${new URLSearchParams(confirmation)}`)
+        : await sendRequest(method, path, { ...body, ...confirmation });
     return { ...second, effect };
   }
 
   return {
-    send,
+    sendRequest,
     sendConfirmed,
-    get: (path: string) => send("GET", path),
-    post: (path: string, body?: unknown, headers?: object) => send("POST", path, body, headers),
-    put: (path: string, body: unknown) => send("PUT", path, body),
-    patch: (path: string, body: unknown) => send("PATCH", path, body),
-    delete: (path: string) => send("DELETE", path),
-    getBody: (path: string) => send("GET", path).then(requireSuccess),
-    getItems: async (path: string): Promise<any[]> => requireSuccess(await send("GET", path)).items,
+    get: (path: string) => sendRequest("GET", path),
+    post: (path: string, body?: unknown, headers?: object) =>
+      sendRequest("POST", path, body, headers),
+    put: (path: string, body: unknown) => sendRequest("PUT", path, body),
+    patch: (path: string, body: unknown) => sendRequest("PATCH", path, body),
+    delete: (path: string) => sendRequest("DELETE", path),
+    getBody: (path: string) => sendRequest("GET", path).then(requireSuccess),
+    getItems: async (path: string): Promise<any[]> =>
+      requireSuccess(await sendRequest("GET", path)).items,
   };
 }
 

@@ -130,7 +130,7 @@ export async function createSampleRequests(school: School) {
   return { requests, teacher, student };
 }
 
-/** Converts a route such as "GET /users/:id" and its request to the arguments of `send`. */
+/** Converts a route such as "GET /users/:id" and its request to the arguments of `sendRequest`. */
 export function toSendArguments(
   route: string,
   { id, query, body }: SampleRequest,

@@ -3,7 +3,7 @@ import { countCredits, type PackageBalance } from "@remada/core/rules/credit-rul
 import { eq, sql } from "drizzle-orm";
 
 import type { Context } from "../context";
-import { cacheQuery, requireRow } from "../database/queries";
+import { requireRow } from "../database/queries";
 import { selectPhotoUrl } from "../photos/tables";
 import { profiles } from "./tables";
 
@@ -38,17 +38,10 @@ export function toProfile({ unused_packages, ...profile }: ProfileRow, now: Date
   return { ...profile, credits: countCredits(unused_packages ?? [], now) };
 }
 
-const getProfileQuery = cacheQuery((db) =>
-  db
-    .select(profileColumns)
-    .from(profiles)
-    .where(eq(profiles.id, sql.placeholder("id")))
-    .prepare("select_profile"),
-);
-
 export async function getProfile(
   { db, now }: Pick<Context, "db" | "now">,
   id: string,
 ): Promise<Profile> {
-  return toProfile(requireRow(await getProfileQuery(db).execute({ id })), now);
+  const rows = await db.select(profileColumns).from(profiles).where(eq(profiles.id, id));
+  return toProfile(requireRow(rows), now);
 }

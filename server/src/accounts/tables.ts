@@ -38,6 +38,10 @@ export const profiles = pgTable(
     check("profiles_email_lower_case", sql`${table.email} = lower(${table.email})`),
     index("profiles_name_order").on(collateInPortuguese(table.name), table.id),
     index("profiles_role_name_order").on(table.role, collateInPortuguese(table.name), table.id),
+    index("profiles_active_role")
+      .on(table.role)
+      .where(sql`${table.active}`),
+    index("profiles_search").using("gin", table.search_text.op("gin_trgm_ops")),
     index().on(table.photo_id),
   ],
 );

@@ -6,11 +6,11 @@ import { hasStarted } from "@remada/core/rules/slot-rules";
 import { eq } from "drizzle-orm";
 
 import { revokeAllSessions } from "../auth/sessions";
-import { findActiveBookings } from "../bookings/active-bookings";
+import { listActiveBookingsOfStudent } from "../bookings/active-bookings";
 import { cancelBookings } from "../bookings/cancel-bookings";
-import { bookings } from "../bookings/tables";
 import type { Context } from "../context";
 import { requireConfirmation, toLessonEffects } from "../http/confirmation";
+import { deleteNotices } from "../notices/inbox";
 import { applyHandover, planHandover } from "../timetable/handover";
 import { describeAccountChange, recordAccountEvents } from "./events";
 import { getProfile } from "./profile-view";
@@ -44,7 +44,7 @@ export async function updateUser(
     throw new DomainError("last_admin");
   }
   const activeBookings = losesRole(["student"])
-    ? await findActiveBookings(db, eq(bookings.student_id, userId))
+    ? await listActiveBookingsOfStudent(db, userId)
     : [];
   const comingBookings = activeBookings.filter((booking) => !hasStarted(booking, now));
   const handover = losesRole(STAFF_ROLES) ? await planHandover(context, userId) : null;
@@ -55,6 +55,8 @@ export async function updateUser(
 
   await cancelBookings(context, comingBookings, { kind: "booking_cancelled", refunded: true });
   if (handover) await applyHandover(db, handover, replacement_teacher_id ?? null);
+  // Notices written for staff name other students.
+  if (before.role !== "student" && after.role === "student") await deleteNotices(db, userId);
   if (!after.active) await revokeAllSessions(db, userId);
   await recordAccountEvents(context, describeAccountChange(before, after));
   return getProfile(context, userId);

@@ -2,12 +2,11 @@ import { randomBytes } from "node:crypto";
 
 import { DomainError } from "@remada/core/errors";
 import { DAY_MS, MINUTE_MS } from "@remada/core/rio-time";
-import { and, eq, ne, sql } from "drizzle-orm";
+import { and, eq, ne } from "drizzle-orm";
 
-import { profiles } from "../accounts/tables";
 import type { Actor } from "../context";
 import type { Database } from "../database/connection";
-import { cacheQuery } from "../database/queries";
+import { defineStatement } from "../database/queries";
 import { hashText } from "../http/digest";
 import { sessions } from "./tables";
 
@@ -27,23 +26,17 @@ export async function createSession(db: Database, profileId: string, now: Date):
   return token;
 }
 
-const getSessionQuery = cacheQuery((db) =>
-  db
-    .select({
-      id: profiles.id,
-      role: profiles.role,
-      name: profiles.name,
-      last_used_at: sessions.last_used_at,
-    })
-    .from(sessions)
-    .innerJoin(profiles, eq(profiles.id, sessions.profile_id))
-    .where(and(eq(sessions.token_hash, sql.placeholder("tokenHash")), profiles.active))
-    .prepare("select_session"),
+type SessionRow = Omit<Actor, "tokenHash"> & { last_used_at: string };
+
+const selectSession = defineStatement<[tokenHash: string], SessionRow>(
+  "select_session",
+  `select id, role, name, last_used_at from sessions join profiles on id = profile_id
+  where token_hash = $1 and active`,
 );
 
 export async function authenticateToken(db: Database, token: string, now: Date): Promise<Actor> {
   const tokenHash = hashText(token);
-  const [session] = await getSessionQuery(db).execute({ tokenHash });
+  const [session] = await selectSession(db, tokenHash);
   if (!session) throw new DomainError("unauthenticated");
 
   const idleMs = now.getTime() - Date.parse(session.last_used_at);

@@ -1,14 +1,7 @@
 import type { Booking } from "@remada/core/api/bookings";
 import type { AffectedStudent } from "@remada/core/api/confirmation";
-import { and, eq, getTableColumns, type SQL, sql } from "drizzle-orm";
 
-import { profiles } from "../accounts/tables";
-import { packages } from "../credits/tables";
-import { collateInPortuguese } from "../database/columns";
-import type { Database } from "../database/connection";
-import { cacheQuery, type PreparableQuery, requireRow } from "../database/queries";
-import { slots } from "../timetable/tables";
-import { bookings, isNotCancelled } from "./tables";
+import { defineStatement } from "../database/queries";
 
 /** A booking with the student and slot fields that cancelling or moving it needs. */
 export type BookingDetail = Booking &
@@ -16,44 +9,38 @@ export type BookingDetail = Booking &
     teacher_id: string | null;
   };
 
-function selectBookingDetails(db: Database, filter?: SQL): PreparableQuery<BookingDetail> {
-  return db
-    .select({
-      ...getTableColumns(bookings),
-      package_expires_on: packages.expires_on,
-      name: profiles.name,
-      phone: profiles.phone,
-      language: profiles.language,
-      date: slots.date,
-      start_time: slots.start_time,
-      teacher_id: slots.teacher_id,
-    })
-    .from(bookings)
-    .innerJoin(slots, eq(slots.id, bookings.slot_id))
-    .innerJoin(profiles, eq(profiles.id, bookings.student_id))
-    .innerJoin(packages, eq(packages.id, bookings.package_id))
-    .where(filter)
-    .orderBy(
-      slots.date,
-      slots.start_time,
-      slots.id,
-      collateInPortuguese(profiles.name),
-      bookings.id,
-    );
-}
+export const BOOKING_COLUMNS = `bookings.id, slot_id, bookings.student_id, status, booked_by,
+  package_id, bookings.created_at, cancelled_at, cancelled_by, refunded`;
 
-const getDetailQuery = cacheQuery((db) =>
-  selectBookingDetails(db, eq(bookings.id, sql.placeholder("bookingId"))).prepare("select_booking"),
+const SELECT_DETAILS = `
+  select ${BOOKING_COLUMNS}, expires_on as package_expires_on,
+    name, phone, language, date, start_time, teacher_id
+  from bookings
+  join slots on slots.id = slot_id
+  join profiles on profiles.id = bookings.student_id
+  join packages on packages.id = package_id`;
+
+const EARLIEST_FIRST = `order by date, start_time, slot_id, name collate "pt-BR-x-icu", bookings.id`;
+
+export const selectBooking = defineStatement<[bookingId: string], BookingDetail>(
+  "select_booking",
+  `${SELECT_DETAILS} where bookings.id = $1`,
 );
 
-export async function getBookingDetail(db: Database, bookingId: string): Promise<BookingDetail> {
-  return requireRow(await getDetailQuery(db).execute({ bookingId }));
-}
+export const listActiveBookingsOfStudent = defineStatement<[studentId: string], BookingDetail>(
+  "select_active_bookings_of_student",
+  `${SELECT_DETAILS} where status = 'booked' and bookings.student_id = $1 ${EARLIEST_FIRST}`,
+);
 
-/** Lists the bookings with status "booked" that match `filter`, earliest lesson first. */
-export async function findActiveBookings(db: Database, filter: SQL): Promise<BookingDetail[]> {
-  return selectBookingDetails(db, and(isNotCancelled, eq(bookings.status, "booked"), filter));
-}
+export const listActiveBookingsInSlots = defineStatement<[slotIds: string[]], BookingDetail>(
+  "select_active_bookings_in_slots",
+  `${SELECT_DETAILS} where status = 'booked' and slot_id = any($1) ${EARLIEST_FIRST}`,
+);
+
+export const listActiveBookingsOnDates = defineStatement<[dates: string[]], BookingDetail>(
+  "select_active_bookings_on_dates",
+  `${SELECT_DETAILS} where status = 'booked' and date = any($1) ${EARLIEST_FIRST}`,
+);
 
 export function toAffectedStudent(
   { id, student_id, name, phone, language, date, start_time }: BookingDetail,

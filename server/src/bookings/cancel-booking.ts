@@ -4,8 +4,9 @@ import { decideRefund } from "@remada/core/rules/booking-rules";
 
 import { lockStudent } from "../accounts/lock-student";
 import type { Context } from "../context";
+import { requireRow } from "../database/queries";
 import { lockSlot } from "../slots/occupancy";
-import { getBookingDetail } from "./active-bookings";
+import { selectBooking } from "./active-bookings";
 import { cancelBookings } from "./cancel-bookings";
 
 export async function cancelBooking(
@@ -15,7 +16,7 @@ export async function cancelBooking(
 ): Promise<Booking> {
   const { db, actor, now } = context;
   // The status can change before the locks are taken, so cancelBookings checks it again.
-  const booking = await getBookingDetail(db, bookingId);
+  const booking = requireRow(await selectBooking(db, bookingId));
   if (actor.role !== "admin" && booking.student_id !== actor.id) throw new DomainError("not_found");
   if (booking.status !== "booked") throw new DomainError("booking_not_active");
   const refunded = decideRefund(booking, { role: actor.role, refundChoice }, now);

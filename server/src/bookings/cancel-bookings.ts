@@ -1,31 +1,25 @@
 import type { AffectedStudent } from "@remada/core/api/confirmation";
 import { DomainError } from "@remada/core/errors";
-import { and, eq, sql } from "drizzle-orm";
 
 import type { Context } from "../context";
 import { refundCredits } from "../credits/refund";
-import { cacheQuery, matchIds } from "../database/queries";
+import { defineStatement, hideFromPlanner } from "../database/queries";
 import { type NewNotice, toLessonReference, writeNotices } from "../notices/write-notices";
 import { adjustBookedCount } from "../slots/occupancy";
 import { type BookingDetail, toAffectedStudent } from "./active-bookings";
-import { bookings } from "./tables";
 
 /** Why bookings are cancelled. It becomes the student's notice. Whole lessons always refund. */
 export type CancellationCause =
   | { kind: "booking_cancelled"; refunded: boolean }
   | { kind: "day_closed" | "lesson_cancelled"; reason: string | null };
 
-const getCancelQuery = cacheQuery((db) =>
-  db
-    .update(bookings)
-    .set({
-      status: "cancelled",
-      cancelled_at: sql`${sql.placeholder("now")}`,
-      cancelled_by: sql`${sql.placeholder("actorId")}`,
-      refunded: sql`${sql.placeholder("refunded")}`,
-    })
-    .where(and(matchIds(bookings.id), eq(bookings.status, "booked")))
-    .prepare("cancel_bookings"),
+const markCancelled = defineStatement<
+  [bookingIds: string[], now: string, actorId: string, refunded: boolean],
+  { id: string }
+>(
+  "cancel_bookings",
+  `update bookings set status = 'cancelled', cancelled_at = $2, cancelled_by = $3, refunded = $4
+  where id = any(${hideFromPlanner("$1", "uuid[]")}) and status = 'booked' returning id`,
 );
 
 function buildTeacherNotices(details: BookingDetail[], cause: CancellationCause): NewNotice[] {
@@ -60,13 +54,9 @@ export async function cancelBookings(
   const isSingle = cause.kind === "booking_cancelled";
   const refunded = isSingle ? cause.refunded : true;
 
-  const { rowCount } = await getCancelQuery(db).execute({
-    ids: details.map((booking) => booking.id),
-    now: now.toISOString(),
-    actorId: actor.id,
-    refunded,
-  });
-  if (rowCount !== details.length) throw new DomainError("booking_not_active");
+  const bookingIds = details.map((booking) => booking.id);
+  const cancelledRows = await markCancelled(db, bookingIds, now.toISOString(), actor.id, refunded);
+  if (cancelledRows.length !== details.length) throw new DomainError("booking_not_active");
 
   await adjustBookedCount(
     db,

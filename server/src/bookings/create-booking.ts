@@ -1,29 +1,23 @@
 import type { Booking, NewBooking } from "@remada/core/api/bookings";
 import { selectPackageForBooking } from "@remada/core/rules/booking-rules";
-import { sql } from "drizzle-orm";
 
 import { lockActiveStudent } from "../accounts/lock-student";
 import { resolveStudentId } from "../accounts/visibility";
 import type { Context } from "../context";
 import { recordMovements } from "../credits/ledger";
 import { adjustLessonsUsed, listPackages } from "../credits/packages";
-import { cacheQuery, requireRow } from "../database/queries";
+import { defineStatement, requireRow } from "../database/queries";
 import { writeNotices } from "../notices/write-notices";
 import { adjustBookedCount, lockSlot } from "../slots/occupancy";
-import { bookings } from "./tables";
+import { BOOKING_COLUMNS } from "./active-bookings";
 
-const getInsertQuery = cacheQuery((db) =>
-  db
-    .insert(bookings)
-    .values({
-      slot_id: sql.placeholder("slot_id"),
-      student_id: sql.placeholder("student_id"),
-      package_id: sql.placeholder("package_id"),
-      booked_by: sql.placeholder("booked_by"),
-      created_at: sql.placeholder("created_at"),
-    })
-    .returning()
-    .prepare("insert_booking"),
+const insertBooking = defineStatement<
+  [slotId: string, studentId: string, packageId: string, actorId: string, now: string],
+  Omit<Booking, "package_expires_on">
+>(
+  "insert_booking",
+  `insert into bookings (slot_id, student_id, package_id, booked_by, created_at)
+  values ($1, $2, $3, $4, $5) returning ${BOOKING_COLUMNS}`,
 );
 
 export async function createBooking(context: Context, request: NewBooking): Promise<Booking> {
@@ -38,13 +32,20 @@ export async function createBooking(context: Context, request: NewBooking): Prom
     now,
   );
 
-  const references = { slot_id: slot.id, student_id: studentId, package_id: lessonPackage.id };
-  const booking = await getInsertQuery(db)
-    .execute({ ...references, booked_by: actor.id, created_at: now.toISOString() })
-    .then(requireRow);
+  const booking = requireRow(
+    await insertBooking(db, slot.id, studentId, lessonPackage.id, actor.id, now.toISOString()),
+  );
   await adjustBookedCount(db, [slot.id], 1);
   await adjustLessonsUsed(db, [lessonPackage.id], 1);
-  await recordMovements(context, [{ ...references, kind: "booking", delta: -1 }]);
+  await recordMovements(context, [
+    {
+      slot_id: slot.id,
+      student_id: studentId,
+      package_id: lessonPackage.id,
+      kind: "booking",
+      delta: -1,
+    },
+  ]);
 
   const lesson = { slot_id: slot.id, date: slot.date, start_time: slot.start_time };
   await writeNotices(context, [

@@ -43,5 +43,4 @@ export const bookings = pgTable(
   ],
 );
 
-/** Written as a literal, so that a prepared plan can use the partial unique index. */
 export const isNotCancelled = sql`${bookings.status} <> 'cancelled'`;

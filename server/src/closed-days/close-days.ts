@@ -2,15 +2,14 @@ import type { Closure, ClosureResult } from "@remada/core/api/closed-days";
 import { createFieldError, DomainError } from "@remada/core/errors";
 import { getRioDate, listDates } from "@remada/core/rio-time";
 import { hasStarted } from "@remada/core/rules/slot-rules";
-import { eq, inArray } from "drizzle-orm";
+import { eq } from "drizzle-orm";
 
-import { findActiveBookings } from "../bookings/active-bookings";
+import { listActiveBookingsOnDates } from "../bookings/active-bookings";
 import { cancelBookings } from "../bookings/cancel-bookings";
 import type { Context } from "../context";
 import type { Database } from "../database/connection";
 import { requireRow } from "../database/queries";
 import { requireConfirmation, toLessonEffects } from "../http/confirmation";
-import { slots } from "../timetable/tables";
 import { closedDays } from "./tables";
 
 /** Requires the exclusive lock. Dates in the range that are already closed keep their reason. */
@@ -28,7 +27,7 @@ export async function closeDays(context: Context, closure: Closure): Promise<Clo
   if (items.length === 0) throw new DomainError("day_already_closed");
 
   const closedDates = items.map(({ date }) => date);
-  const bookings = await findActiveBookings(db, inArray(slots.date, closedDates));
+  const bookings = await listActiveBookingsOnDates(db, closedDates);
   const startedBookings = bookings.filter((booking) => hasStarted(booking, now));
   const comingBookings = bookings.filter((booking) => !hasStarted(booking, now));
   const lessons = [

@@ -1,20 +1,8 @@
 import type { ClosedDay } from "@remada/core/api/closed-days";
-import type { DateRange } from "@remada/core/rio-time";
-import { between, sql } from "drizzle-orm";
 
-import type { Database } from "../database/connection";
-import { cacheQuery } from "../database/queries";
-import { closedDays } from "./tables";
+import { defineStatement } from "../database/queries";
 
-const getRangeQuery = cacheQuery((db) =>
-  db
-    .select()
-    .from(closedDays)
-    .where(between(closedDays.date, sql.placeholder("date"), sql.placeholder("to")))
-    .orderBy(closedDays.date)
-    .prepare("select_closed_days"),
+export const listClosedDays = defineStatement<[firstDate: string, lastDate: string], ClosedDay>(
+  "select_closed_days",
+  "select id, date, reason, created_by from closed_days where date between $1 and $2 order by date",
 );
-
-export function listClosedDays(db: Database, range: DateRange): Promise<ClosedDay[]> {
-  return getRangeQuery(db).execute(range);
-}

@@ -9,7 +9,7 @@ import { listClosedDays } from "./list";
 
 export function addClosedDayRoutes(app: FastifyInstance): void {
   addRoute(app, endpoints.closedDays.list, ({ db, now }) =>
-    listClosedDays(db, { date: getRioDate(now), to: "infinity" }).then(toSinglePage),
+    listClosedDays(db, getRioDate(now), "infinity").then(toSinglePage),
   );
 
   addRoute(app, endpoints.closedDays.create, ({ runWrite }, { body }) =>

@@ -3,6 +3,7 @@ import { isExpired } from "@remada/core/rules/credit-rules";
 import { and, eq, ne, sql } from "drizzle-orm";
 
 import type { Context } from "../context";
+import { defineStatement } from "../database/queries";
 import { creditMovements, packages } from "./tables";
 
 type MovementColumns = typeof creditMovements.$inferInsert;
@@ -11,10 +12,13 @@ type MovementColumns = typeof creditMovements.$inferInsert;
 export type NewMovement = Omit<MovementColumns, "created_at"> &
   Partial<Pick<MovementColumns, "created_at">>;
 
-const INSERT_MOVEMENTS = `
-  insert into credit_movements (student_id, package_id, slot_id, actor_id, kind, delta, note, created_at)
+const insertMovements = defineStatement<[movementsJson: string]>(
+  "insert_movements",
+  `insert into credit_movements
+    (student_id, package_id, slot_id, actor_id, kind, delta, note, created_at)
   select student_id, package_id, slot_id, actor_id, kind, delta, note, created_at
-  from json_populate_recordset(null::credit_movements, $1)`;
+  from json_populate_recordset(null::credit_movements, $1)`,
+);
 
 export async function recordMovements(
   { db, actor, now }: Context,
@@ -22,11 +26,10 @@ export async function recordMovements(
 ): Promise<void> {
   if (movements.length === 0) return;
   const defaults = { actor_id: actor.id, created_at: now.toISOString() };
-  await db.$client.query({
-    name: "insert_movements",
-    text: INSERT_MOVEMENTS,
-    values: [JSON.stringify(movements.map((movement) => ({ ...defaults, ...movement })))],
-  });
+  await insertMovements(
+    db,
+    JSON.stringify(movements.map((movement) => ({ ...defaults, ...movement }))),
+  );
 }
 
 /** Records the credits that expired since the last call. Requires the student's lock. */

@@ -1,35 +1,17 @@
 import type { LessonPackage } from "@remada/core/api/packages";
-import { eq, sql } from "drizzle-orm";
 
-import type { Database } from "../database/connection";
-import { cacheQuery, countOccurrences, matchIds } from "../database/queries";
-import { packages } from "./tables";
-
-const getListQuery = cacheQuery((db) =>
-  db
-    .select()
-    .from(packages)
-    .where(eq(packages.student_id, sql.placeholder("studentId")))
-    .orderBy(packages.sequence)
-    .prepare("select_packages"),
-);
+import { defineStatement, hideFromPlanner } from "../database/queries";
 
 /** Lists a student's packages, oldest first. */
-export function listPackages(db: Database, studentId: string): Promise<LessonPackage[]> {
-  return getListQuery(db).execute({ studentId });
-}
-
-const getUsageQuery = cacheQuery((db) =>
-  db
-    .update(packages)
-    .set({
-      lessons_used: sql`${packages.lessons_used} + ${sql.placeholder("delta")} * ${countOccurrences(packages.id)}`,
-    })
-    .where(matchIds(packages.id))
-    .prepare("update_lessons_used"),
+export const listPackages = defineStatement<[studentId: string], LessonPackage>(
+  "select_packages",
+  `select id, student_id, lessons_total, lessons_used, expires_on, note, granted_by, granted_at
+  from packages where student_id = $1 order by sequence`,
 );
 
-/** Adds `delta` to lessons_used once for each occurrence of a package in `ids`. */
-export async function adjustLessonsUsed(db: Database, ids: string[], delta: 1 | -1): Promise<void> {
-  await getUsageQuery(db).execute({ ids, delta });
-}
+/** Adds `delta` to lessons_used once for each occurrence of a package in `packageIds`. */
+export const adjustLessonsUsed = defineStatement<[packageIds: string[], delta: 1 | -1]>(
+  "update_lessons_used",
+  `update packages set lessons_used = lessons_used + $2 * cardinality(array_positions($1, id))
+  where id = any(${hideFromPlanner("$1", "uuid[]")})`,
+);

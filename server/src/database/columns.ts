@@ -1,16 +1,24 @@
 import { type AnyColumn, type SQL, sql } from "drizzle-orm";
 import { customType } from "drizzle-orm/pg-core";
 
+export function parseInstant(text: string): string {
+  return new Date(text).toISOString();
+}
+
+export function parseWallTime(text: string): string {
+  return text.slice(0, "HH:mm".length);
+}
+
 /** A timestamptz column, read and written as ISO 8601 text. */
 export const instant = customType<{ data: string; driverData: string }>({
   dataType: () => "timestamp with time zone",
-  fromDriver: (value) => new Date(value).toISOString(),
+  fromDriver: parseInstant,
 });
 
 /** A time column, read and written as HH:mm. */
 export const wallTime = customType<{ data: string; driverData: string }>({
   dataType: () => "time",
-  fromDriver: (value) => value.slice(0, 5),
+  fromDriver: parseWallTime,
 });
 
 export const bytea = customType<{ data: Buffer }>({ dataType: () => "bytea" });

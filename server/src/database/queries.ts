@@ -1,16 +1,27 @@
 import { DomainError } from "@remada/core/errors";
-import { type AnyColumn, type SQL, sql } from "drizzle-orm";
+import type { QueryResultRow } from "pg";
 
 import type { Database } from "./connection";
 
-/** Builds a prepared query once per pool or connection. */
-export function cacheQuery<Query>(build: (db: Database) => Query): (db: Database) => Query {
-  const queries = new WeakMap<Database, Query>();
-  return (db) => {
-    const query = queries.get(db) ?? build(db);
-    queries.set(db, query);
-    return query;
-  };
+type Statement<Values extends unknown[], Row> = (db: Database, ...values: Values) => Promise<Row[]>;
+
+/**
+ * Defines a prepared statement. Authentication, the schedule and booking use these, because
+ * Drizzle's query building and row mapping cost more there than PostgreSQL does.
+ */
+export function defineStatement<Values extends unknown[], Row extends QueryResultRow = never>(
+  name: string,
+  text: string,
+): Statement<Values, Row> {
+  return async (db, ...values) => (await db.$client.query<Row>({ name, text, values })).rows;
+}
+
+/**
+ * Hides the value of `parameter` from the planner. Given the value of a range or an array,
+ * PostgreSQL plans a prepared statement again on every call, which costs more than running it.
+ */
+export function hideFromPlanner(parameter: `$${number}`, type: "date" | "uuid[]"): string {
+  return `(select ${parameter}::${type})::${type}`;
 }
 
 /** Returns the first row, or throws not_found. */
@@ -18,18 +29,3 @@ export function requireRow<Row>([row]: Row[]): Row {
   if (row === undefined) throw new DomainError("not_found");
   return row;
 }
-
-/** Matches the rows whose `column` is in the array placeholder `ids`. */
-export function matchIds(column: AnyColumn): SQL {
-  return sql`${column} = any(${sql.placeholder("ids")})`;
-}
-
-/** Counts how often the row's `column` occurs in the array placeholder `ids`. */
-export function countOccurrences(column: AnyColumn): SQL {
-  return sql`cardinality(array_positions(${sql.placeholder("ids")}::uuid[], ${column}))`;
-}
-
-/** A select that can be awaited or prepared. */
-export type PreparableQuery<Row> = PromiseLike<Row[]> & {
-  prepare: (name: string) => { execute: (values: Record<string, unknown>) => Promise<Row[]> };
-};

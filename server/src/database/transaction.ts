@@ -1,5 +1,4 @@
 import { drizzle } from "drizzle-orm/node-postgres";
-import type { PoolClient } from "pg";
 
 import type { Database, PooledDatabase } from "./connection";
 
@@ -9,13 +8,10 @@ export type LockMode = "shared" | "exclusive";
 const SCHOOL_LOCK_ID = 1;
 
 // The lock is a statement of its own, so every later statement sees what its last holder committed.
-export const BEGIN_STATEMENTS: Record<LockMode, string> = {
+const BEGIN_STATEMENTS: Record<LockMode, string> = {
   shared: `begin; select pg_advisory_xact_lock_shared(${SCHOOL_LOCK_ID})`,
   exclusive: `begin; select pg_advisory_xact_lock(${SCHOOL_LOCK_ID})`,
 };
-
-// Drizzle's transaction() builds a new instance per call, which would discard prepared queries.
-const databasesByClient = new WeakMap<PoolClient, Database>();
 
 /** Runs `operation` under the school-wide lock. It then locks the student's row, then the slot's. */
 export async function runTransaction<Result>(
@@ -24,8 +20,7 @@ export async function runTransaction<Result>(
   operation: (db: Database) => Promise<Result>,
 ): Promise<Result> {
   const client = await pooledDatabase.$client.connect();
-  const db = databasesByClient.get(client) ?? drizzle(client);
-  databasesByClient.set(client, db);
+  const db = drizzle(client);
   let isBroken = false;
   try {
     await client.query(BEGIN_STATEMENTS[lockMode]);

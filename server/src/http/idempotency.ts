@@ -1,11 +1,11 @@
 import { createHmac } from "node:crypto";
 
 import { IDEMPOTENCY_KEY_HEADER } from "@remada/core/api/endpoint";
-import { eq, sql } from "drizzle-orm";
+import { eq } from "drizzle-orm";
 import type { FastifyRequest } from "fastify";
 
 import type { Database } from "../database/connection";
-import { cacheQuery } from "../database/queries";
+import { defineStatement } from "../database/queries";
 import { idempotencyRecords } from "./tables";
 
 /** The key is the HMAC secret and is never stored, so the digest cannot reveal a body's password. */
@@ -17,25 +17,10 @@ export function getRequestDigest(request: FastifyRequest): string | undefined {
     .digest("base64url");
 }
 
-const getInsertQuery = cacheQuery((db) =>
-  db
-    .insert(idempotencyRecords)
-    .values({
-      digest: sql.placeholder("digest"),
-      response: sql.placeholder("response"),
-      created_at: sql.placeholder("now"),
-    })
-    .prepare("insert_idempotency_record"),
+export const storeResponse = defineStatement<[digest: string, responseJson: string, now: string]>(
+  "insert_idempotency_record",
+  "insert into idempotency_records (digest, response, created_at) values ($1, $2, $3)",
 );
-
-export async function storeResponse(
-  db: Database,
-  digest: string,
-  response: unknown,
-  now: Date,
-): Promise<void> {
-  await getInsertQuery(db).execute({ digest, response, now: now.toISOString() });
-}
 
 export async function findStoredResponse(db: Database, digest: string): Promise<unknown> {
   const [record] = await db

@@ -30,6 +30,11 @@ export function compileValidator({ schema }: { schema: ZodType }): Validator {
   };
 }
 
+/** Parsing drops every field that the response schema does not list. */
+export function compileSerializer({ schema }: { schema: ZodType }): (response: unknown) => string {
+  return (response) => JSON.stringify(schema.parse(response));
+}
+
 async function runWrite<Result>(
   request: FastifyRequest,
   lockMode: LockMode,
@@ -41,7 +46,7 @@ async function runWrite<Result>(
     return await runTransaction(pooledDatabase, lockMode, async (db) => {
       const now = clock();
       const result = await operation({ db, actor: request.actor, now });
-      if (digest) await storeResponse(db, digest, result, now);
+      if (digest) await storeResponse(db, digest, JSON.stringify(result), now.toISOString());
       return result;
     });
   } catch (error) {

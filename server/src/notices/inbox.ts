@@ -3,6 +3,7 @@ import { and, desc, eq, gte, lte, type SQL } from "drizzle-orm";
 
 import { sessions } from "../auth/tables";
 import type { Context } from "../context";
+import type { Database } from "../database/connection";
 import { notices, pushTokens } from "./tables";
 
 export function listRecentNotices({ db, actor }: Context, filter?: SQL): Promise<Notice[]> {
@@ -32,4 +33,8 @@ export async function markNoticesRead({ db, actor }: Context, lastId: number): P
     .update(notices)
     .set({ read: true })
     .where(and(eq(notices.profile_id, actor.id), eq(notices.read, false), lte(notices.id, lastId)));
+}
+
+export async function deleteNotices(db: Database, profileId: string): Promise<void> {
+  await db.delete(notices).where(eq(notices.profile_id, profileId));
 }

@@ -90,6 +90,15 @@ describe("recipients", () => {
     expect(kinds).toEqual([["report_posted"], [], []]);
   });
 
+  test("a teacher who becomes a student loses the notices that name students", async ({
+    school,
+  }) => {
+    const { teacher, slot } = await addLesson(school, 0);
+    await school.addBookedStudents(slot, 1);
+    await school.admin.sendConfirmed("PATCH", `/users/${teacher.id}`, { role: "student" });
+    expect(await teacher.getNoticeKinds()).toEqual([]);
+  });
+
   test("nothing is written when notify is false", async ({ school }) => {
     const student = await school.addStudent();
     await student.put("/profile", { notify: false });

@@ -58,6 +58,11 @@ test("a repeated email refers to its first line", () => {
   });
 });
 
+test("a dash is an empty cell", () => {
+  const { rows } = parseRoster("name,email,phone,expiry\nAna,ana@example.com,-,—", NOW);
+  expect(rows).toMatchObject([{ status: "new", student: { phone: null, expires_on: null } }]);
+});
+
 test("unrecognized columns are reported", () => {
   expect(parseRoster("Nome,Bairro,Email\nAna,Leme,ana@example.com", NOW).ignored_columns).toEqual([
     "Bairro",

@@ -46,6 +46,11 @@ function mapColumns(titles: string[]): Map<RosterField, number> {
   return columns;
 }
 
+/** People type a dash for an empty cell. */
+function cleanCell(cell: string = ""): string {
+  return cell.trim().replace(/^[-–—]+$/, "");
+}
+
 /** Splits pasted spreadsheet text into records. `line` counts from 1 in the pasted text. */
 export function readRosterTable(text: string): {
   records: RosterRecord[];
@@ -74,7 +79,7 @@ export function readRosterTable(text: string): {
       records.push({
         line,
         values: Object.fromEntries(
-          [...columns].map(([field, index]) => [field, cells[index]?.trim() ?? ""]),
+          [...columns].map(([field, index]) => [field, cleanCell(cells[index])]),
         ),
         extraCells: cells.slice(titles.length).filter((cell) => cell.trim() !== ""),
       });

@@ -21,7 +21,7 @@ export async function createOneOffSlot(
   if (slot.date < window.date) throw createFieldError("date", "in_past");
   if (slot.date > window.to) throw createFieldError("date", "beyond_window");
   if (hasStarted(slot, now)) throw createFieldError("start_time", "in_past");
-  const closures = await listClosedDays(db, { date: slot.date, to: slot.date });
+  const closures = await listClosedDays(db, slot.date, slot.date);
   if (closures.length > 0) throw new DomainError("day_already_closed");
 
   await assertTeacher(db, slot.teacher_id);

@@ -4,7 +4,7 @@ import { DomainError } from "@remada/core/errors";
 import { assertCapacityCoversBookings, hasStarted } from "@remada/core/rules/slot-rules";
 import { and, eq, not } from "drizzle-orm";
 
-import { findActiveBookings } from "../bookings/active-bookings";
+import { listActiveBookingsInSlots } from "../bookings/active-bookings";
 import { cancelBookings } from "../bookings/cancel-bookings";
 import type { Context } from "../context";
 import type { Database } from "../database/connection";
@@ -65,7 +65,7 @@ export async function cancelSlot(
   const { db } = context;
   const slot = await lockStoredSlot(db, slotId);
   if (slot.cancelled) throw new DomainError("slot_closed");
-  const bookings = await findActiveBookings(db, eq(slots.id, slotId));
+  const bookings = await listActiveBookingsInSlots(db, [slotId]);
   requireConfirmation({ lessons: toLessonEffects(bookings, "cancelled") }, confirm);
 
   await db

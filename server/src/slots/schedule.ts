@@ -7,84 +7,75 @@ import type {
 } from "@remada/core/api/slots";
 import { toRioWallTime } from "@remada/core/rio-time";
 import { getSlotStatus } from "@remada/core/rules/slot-rules";
-import { and, between, eq, not, type SQL, sql } from "drizzle-orm";
+import { and, eq } from "drizzle-orm";
 
 import { profiles } from "../accounts/tables";
 import { bookings, isNotCancelled } from "../bookings/tables";
 import { listClosedDays } from "../closed-days/list";
-import { closedDays } from "../closed-days/tables";
 import type { Context } from "../context";
 import { collateInPortuguese } from "../database/columns";
 import type { Database } from "../database/connection";
-import { cacheQuery, type PreparableQuery, requireRow } from "../database/queries";
+import { defineStatement, hideFromPlanner, requireRow } from "../database/queries";
 import { selectPhotoUrl } from "../photos/tables";
-import { slots, slotTemplates } from "../timetable/tables";
 
 type SlotRow = Omit<Slot, "status">;
+type Viewer = [actorId: string, today: string, time: string];
 
-function selectSlots(db: Database, filter: SQL): PreparableQuery<SlotRow> {
-  return db
-    .select({
-      id: slots.id,
-      date: slots.date,
-      start_time: slots.start_time,
-      duration_min: slots.duration_min,
-      teacher_id: slots.teacher_id,
-      teacher_name: sql<string | null>`(select name from profiles where id = slots.teacher_id)`,
-      capacity: slots.capacity,
-      booked_count: slots.booked_count,
-      unmarked_count: sql<number>`case
-        when (slots.date, slots.start_time) > (${sql.placeholder("today")}, ${sql.placeholder("time")}) then 0
-        else (select count(*)::int from bookings where slot_id = slots.id and status = 'booked')
-      end`,
-      template_id: slots.template_id,
-      differs_from_timetable: sql<boolean>`slots.cancelled or slots.time_overridden
-        or slots.teacher_overridden or slots.capacity_overridden
-        or slots.capacity is distinct from slot_templates.capacity`,
-      cancelled: slots.cancelled,
-      day_closed: sql<boolean>`closed_days.id is not null`,
-      closed_reason: sql<string | null>`coalesce(slots.cancel_reason, closed_days.reason)`,
-      my_booking: sql<Slot["my_booking"]>`(
-        select json_build_object('id', bookings.id, 'status', status, 'package_expires_on', expires_on)
-        from bookings join packages on packages.id = bookings.package_id
-        where slot_id = slots.id and ${isNotCancelled}
-          and bookings.student_id = ${sql.placeholder("actorId")}
-      )`,
-    })
-    .from(slots)
-    .leftJoin(slotTemplates, eq(slotTemplates.id, slots.template_id))
-    .leftJoin(closedDays, eq(closedDays.date, slots.date))
-    .where(and(not(slots.removed), filter))
-    .orderBy(slots.date, slots.start_time, slots.id);
-}
+const SELECT_SLOTS = `
+  select slots.id, slots.date, start_time, duration_min, teacher_id, capacity, booked_count,
+    template_id, cancelled,
+    (select name from profiles where id = teacher_id) as teacher_name,
+    closed_days.id is not null as day_closed,
+    coalesce(cancel_reason, closed_days.reason) as closed_reason,
+    cancelled or time_overridden or teacher_overridden or capacity_overridden
+      or capacity is distinct from (select capacity from slot_templates where id = template_id)
+      as differs_from_timetable,
+    case when booked_count = 0 or (slots.date, start_time) > ($2, $3) then 0
+      else (select count(*)::int from bookings where slot_id = slots.id and status = 'booked')
+    end as unmarked_count,
+    case when booked_count > 0 then (
+      select json_build_object('id', bookings.id, 'status', status, 'package_expires_on', expires_on)
+      from bookings join packages on packages.id = package_id
+      where slot_id = slots.id and bookings.student_id = $1 and status <> 'cancelled'
+    ) end as my_booking
+  from slots left join closed_days using (date)
+  where not removed`;
 
-const getRangeQuery = cacheQuery((db) =>
-  selectSlots(db, between(slots.date, sql.placeholder("date"), sql.placeholder("to"))).prepare(
-    "select_slots",
-  ),
+const selectSlotsInRange = defineStatement<
+  [...Viewer, firstDate: string, lastDate: string],
+  SlotRow
+>(
+  "select_slots",
+  `${SELECT_SLOTS}
+    and slots.date between ${hideFromPlanner("$4", "date")} and ${hideFromPlanner("$5", "date")}
+  order by slots.date, start_time, slots.id`,
 );
 
-const getSlotQuery = cacheQuery((db) =>
-  selectSlots(db, eq(slots.id, sql.placeholder("slotId"))).prepare("select_slot"),
+const selectSlot = defineStatement<[...Viewer, slotId: string], SlotRow>(
+  "select_slot",
+  `${SELECT_SLOTS} and slots.id = $4`,
 );
 
-function getViewerParameters({ actor, now }: Context): Record<string, string> {
+function getViewer({ actor, now }: Context): Viewer {
   const { date, time } = toRioWallTime(now);
-  return { actorId: actor.id, today: date, time };
+  return [actor.id, date, time];
 }
 
-function toSlot(row: SlotRow, now: Date): Slot {
-  return { ...row, status: getSlotStatus(row, now) };
+function addStatus(row: SlotRow, now: Date): Slot {
+  return Object.assign(row, { status: getSlotStatus(row, now) });
 }
 
-export async function getSchedule(context: Context, filter: ScheduleFilter): Promise<Schedule> {
+export async function getSchedule(
+  context: Context,
+  { date, to = date, unmarked }: ScheduleFilter,
+): Promise<Schedule> {
   const { db, now } = context;
-  const range = { date: filter.date, to: filter.to ?? filter.date };
-  const rows = await getRangeQuery(db).execute({ ...getViewerParameters(context), ...range });
-  const matchingRows = filter.unmarked ? rows.filter((row) => row.unmarked_count > 0) : rows;
+  const closedDays = await listClosedDays(db, date, to);
+  const rows = await selectSlotsInRange(db, ...getViewer(context), date, to);
+  const matchingRows = unmarked ? rows.filter((row) => row.unmarked_count > 0) : rows;
   return {
-    items: matchingRows.map((row) => toSlot(row, now)),
-    closed_days: await listClosedDays(db, range),
+    items: matchingRows.map((row) => addStatus(row, now)),
+    closed_days: closedDays,
     next_cursor: null,
   };
 }
@@ -107,7 +98,7 @@ function listRoster(db: Database, slotId: string): Promise<RosterEntry[]> {
 
 export async function getSlotDetail(context: Context, slotId: string): Promise<SlotDetail> {
   const { db, actor, now } = context;
-  const rows = await getSlotQuery(db).execute({ ...getViewerParameters(context), slotId });
-  const slot = toSlot(requireRow(rows), now);
+  const rows = await selectSlot(db, ...getViewer(context), slotId);
+  const slot = addStatus(requireRow(rows), now);
   return actor.role === "student" ? slot : { ...slot, roster: await listRoster(db, slotId) };
 }

@@ -1,11 +1,11 @@
 import { isDeepStrictEqual } from "node:util";
 
 import type { AffectedStudent, Conflict } from "@remada/core/api/confirmation";
-import { eq, inArray } from "drizzle-orm";
+import { eq } from "drizzle-orm";
 
 import {
   type BookingDetail,
-  findActiveBookings,
+  listActiveBookingsInSlots,
   toAffectedStudent,
 } from "../bookings/active-bookings";
 import { cancelBookings } from "../bookings/cancel-bookings";
@@ -46,7 +46,7 @@ export async function applySlotPlans(
 ): Promise<AffectedStudent[]> {
   const { db } = context;
   const slotIds = plans.map(({ before }) => before.id);
-  const allBookings = await findActiveBookings(db, inArray(slots.id, slotIds));
+  const allBookings = await listActiveBookingsInSlots(db, slotIds);
   const getBookings = (slot: StoredSlot): BookingDetail[] =>
     allBookings.filter((booking) => booking.slot_id === slot.id);
 

@@ -1,14 +1,16 @@
 import type { NewTemplates, SlotTemplate, WeekdayCopy } from "@remada/core/api/slot-templates";
-import { createFieldError } from "@remada/core/errors";
+import { createFieldError, DomainError } from "@remada/core/errors";
 import { inArray } from "drizzle-orm";
 
 import type { Context } from "../context";
 import { requireConfirmation } from "../http/confirmation";
 import { findTemplateConflicts, listCurrentTemplates, listTemplates } from "./current-timetable";
 import { generateSlots } from "./generation";
-import { assertValidSeason } from "./seasons";
+import { assertValidSeason, filterCurrentTemplates } from "./seasons";
 import { slotTemplates } from "./tables";
 import { assertTeacher } from "./teachers";
+
+const MAX_CURRENT_TEMPLATES = 500;
 
 async function insertTemplates(
   context: Context,
@@ -17,6 +19,10 @@ async function insertTemplates(
 ): Promise<SlotTemplate[]> {
   if (values.length === 0) return [];
   const { db, now } = context;
+  const currentCount = await db.$count(slotTemplates, filterCurrentTemplates(now));
+  if (currentCount + values.length > MAX_CURRENT_TEMPLATES) {
+    throw new DomainError("too_many_templates", { limit: MAX_CURRENT_TEMPLATES });
+  }
   const templates = await db.insert(slotTemplates).values(values).returning();
   requireConfirmation({ conflicts: await findTemplateConflicts(context, templates) }, confirm);
   await generateSlots(db, templates, now);

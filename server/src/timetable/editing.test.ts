@@ -61,6 +61,15 @@ test("copying a weekday generates its classes on the other weekdays", async ({ s
   ]);
 });
 
+test("the timetable is limited to 500 templates", async ({ school }) => {
+  await school.query(
+    "insert into slot_templates (weekday, start_time, duration_min, capacity) select 0, '06:00', 60, 4 from generate_series(1, 500)",
+  );
+  expect(summarizeResponse(await school.admin.post("/slot-templates", tuesdayClass))).toBe(
+    "422 too_many_templates",
+  );
+});
+
 describe("a new time", () => {
   test("moves empty slots without confirmation", async ({ school }) => {
     const { path } = await addBookedClass(school, 0);

@@ -219,6 +219,8 @@ ALTER TABLE "slots" ADD CONSTRAINT "slots_template_id_slot_templates_id_fk" FORE
 CREATE INDEX "account_events_profile_id_id_index" ON "account_events" USING btree ("profile_id","id");--> statement-breakpoint
 CREATE INDEX "profiles_name_order" ON "profiles" USING btree ("name" collate "pt-BR-x-icu","id");--> statement-breakpoint
 CREATE INDEX "profiles_role_name_order" ON "profiles" USING btree ("role","name" collate "pt-BR-x-icu","id");--> statement-breakpoint
+CREATE INDEX "profiles_active_role" ON "profiles" USING btree ("role") WHERE "profiles"."active";--> statement-breakpoint
+CREATE INDEX "profiles_search" ON "profiles" USING gin ("search_text" gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "profiles_photo_id_index" ON "profiles" USING btree ("photo_id");--> statement-breakpoint
 CREATE INDEX "sessions_profile_id_index" ON "sessions" USING btree ("profile_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "bookings_one_per_student_and_slot" ON "bookings" USING btree ("slot_id","student_id") WHERE "bookings"."status" <> 'cancelled';--> statement-breakpoint
