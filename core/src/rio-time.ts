@@ -15,7 +15,7 @@ export type DateRange = { date: string; to: string };
 const MAX_MEMOIZED_ENTRIES = 5_000;
 
 // Each zone conversion calls Intl, and one schedule response needs hundreds of them.
-function memoize<Key, Value>(compute: (key: Key) => Value): (key: Key) => Value {
+function memoizeByKey<Key, Value>(compute: (key: Key) => Value): (key: Key) => Value {
   const cache = new Map<Key, Value>();
   return (key) => {
     const cached = cache.get(key);
@@ -27,7 +27,7 @@ function memoize<Key, Value>(compute: (key: Key) => Value): (key: Key) => Value 
   };
 }
 
-const parseWallTime = memoize((text: string) => fromZonedTime(text, RIO_TIME_ZONE).getTime());
+const parseWallTime = memoizeByKey((text: string) => fromZonedTime(text, RIO_TIME_ZONE).getTime());
 
 // date-fns-tz formats through the host's local time, which is wrong in an hour that the host skips.
 const wallTimeFormat = new Intl.DateTimeFormat("en-US", {
@@ -40,7 +40,7 @@ const wallTimeFormat = new Intl.DateTimeFormat("en-US", {
   minute: "2-digit",
 });
 
-const formatEpochMinute = memoize((epochMinute: number): WallTime => {
+const formatEpochMinute = memoizeByKey((epochMinute: number): WallTime => {
   const parts = wallTimeFormat.formatToParts(epochMinute * MINUTE_MS);
   const { year, month, day, hour, minute } = Object.fromEntries(
     parts.map(({ type, value }) => [type, value]),

@@ -1,12 +1,12 @@
-// 16 consonants and 4 vowels divide a byte evenly, and none of them resembles another character.
-const CONSONANTS = "bcdfghjkmnprstvz";
-const VOWELS = "aeiu";
+// Each alphabet's length divides 256. The letters rarely spell a rude word in either language.
+const CONSONANTS = "bdjkmsvz";
+const VOWELS = "aeio";
 const DIGITS = "23456789";
 
 export const TEMPORARY_PASSWORD_BYTE_COUNT = 8;
 
 function toSyllable(byte: number): string {
-  return CONSONANTS.charAt(byte % 16) + VOWELS.charAt(Math.floor(byte / 16) % 4);
+  return CONSONANTS.charAt(byte % 8) + VOWELS.charAt(Math.floor(byte / 8) % 4);
 }
 
 /** Turns 8 random bytes into a password that is easy to dictate, such as "bakemi-turane-47". */

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 
-import { RecordGate } from "@/components/layout/query-view";
+import { RecordLoader } from "@/components/layout/query-view";
 import { ReportForm } from "@/components/reports/report-form";
 import { useReports } from "@/hooks/queries/use-reports";
 import { selectQueryItem } from "@/hooks/queries/use-screen-query";
@@ -8,5 +8,5 @@ import { useRouteId } from "@/hooks/use-route-params";
 
 export default function EditReportScreen(): ReactNode {
   const query = selectQueryItem(useReports(), useRouteId());
-  return <RecordGate query={query}>{(report) => <ReportForm report={report} />}</RecordGate>;
+  return <RecordLoader query={query}>{(report) => <ReportForm report={report} />}</RecordLoader>;
 }

@@ -50,7 +50,7 @@ export function QueryView<Data>({ query, children }: QueryViewProps<Data>): Reac
 }
 
 /** Renders a whole screen for one record, or a page that says why the record is unavailable. */
-export function RecordGate<Data>({ query, children }: QueryViewProps<Data>): ReactNode {
+export function RecordLoader<Data>({ query, children }: QueryViewProps<Data>): ReactNode {
   const isGone = hasErrorCode(query.error, "not_found", "forbidden");
   if (query.data !== undefined && !isGone) return children(query.data);
   return (

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Modal, Pressable, ScrollView, StyleSheet, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
@@ -10,6 +10,9 @@ import { centeredColumn, FADE_DURATION_MS, radius, space } from "@/theme/metrics
 
 import { TextButton } from "./button";
 import { Typography } from "./typography";
+
+// iOS cannot present a Modal until the one unmounted in the same render has been dismissed.
+const PRESENTATION_DELAY_MS = 50;
 
 type SheetProps = {
   title: string;
@@ -35,13 +38,19 @@ export function Sheet({
   const palette = usePalette();
   const insets = useSafeAreaInsets();
 
+  const [isPresented, setIsPresented] = useState(false);
+  useEffect(() => {
+    const timeout = setTimeout(() => setIsPresented(true), PRESENTATION_DELAY_MS);
+    return () => clearTimeout(timeout);
+  }, []);
+
   function requestClose(): void {
     if (!isBusy) onClose();
   }
 
-  // The Modal has no native animation: iOS cannot present one while another is animating out.
   return (
     <Modal
+      visible={isPresented}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

@@ -19,7 +19,7 @@ export function defineBackgroundCollection(collect: () => Promise<void>): void {
   });
 }
 
-async function enable(): Promise<void> {
+async function enableNotifications(): Promise<void> {
   Notifications.setNotificationHandler({
     handleNotification: async () => ({
       shouldShowBanner: true,
@@ -41,12 +41,12 @@ async function enable(): Promise<void> {
   await Notifications.requestPermissionsAsync();
 }
 
-async function disable(): Promise<void> {
+async function disableNotifications(): Promise<void> {
   await Notifications.dismissAllNotificationsAsync();
   await BackgroundTask.unregisterTaskAsync(TASK_NAME);
 }
 
-async function display(notice: Notice, text: NoticeText): Promise<void> {
+async function displayNotice(notice: Notice, text: NoticeText): Promise<void> {
   if (!(await Notifications.getPermissionsAsync()).granted) return;
   await Notifications.scheduleNotificationAsync({
     identifier: `notice-${notice.id}`,
@@ -56,7 +56,7 @@ async function display(notice: Notice, text: NoticeText): Promise<void> {
   });
 }
 
-function onTap(handler: (notice: Notice) => void): () => void {
+function addTapHandler(handler: (notice: Notice) => void): () => void {
   function handleResponse(response: Notifications.NotificationResponse | null): void {
     const serializedNotice = response?.notification.request.content.data?.notice;
     if (typeof serializedNotice !== "string") return;
@@ -71,4 +71,9 @@ function onTap(handler: (notice: Notice) => void): () => void {
   return () => subscription.remove();
 }
 
-export const systemNotificationCenter: NotificationCenter = { enable, disable, display, onTap };
+export const systemNotificationCenter: NotificationCenter = {
+  enable: enableNotifications,
+  disable: disableNotifications,
+  display: displayNotice,
+  onTap: addTapHandler,
+};

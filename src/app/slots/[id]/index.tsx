@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 
-import { RecordGate } from "@/components/layout/query-view";
+import { RecordLoader } from "@/components/layout/query-view";
 import { SlotDetail } from "@/components/slot/slot-detail";
 import { useSlot } from "@/hooks/queries/use-schedule";
 import { useRouteId } from "@/hooks/use-route-params";
@@ -8,6 +8,6 @@ import { useRouteId } from "@/hooks/use-route-params";
 export default function SlotDetailScreen(): ReactNode {
   const query = useSlot(useRouteId());
   return (
-    <RecordGate query={query}>{(slot) => <SlotDetail slot={slot} query={query} />}</RecordGate>
+    <RecordLoader query={query}>{(slot) => <SlotDetail slot={slot} query={query} />}</RecordLoader>
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 
-import { RecordGate } from "@/components/layout/query-view";
+import { RecordLoader } from "@/components/layout/query-view";
 import { EditTemplateForm } from "@/components/timetable/edit-template-form";
 import { selectQueryItem } from "@/hooks/queries/use-screen-query";
 import { useTemplates } from "@/hooks/queries/use-timetable";
@@ -9,6 +9,8 @@ import { useRouteId } from "@/hooks/use-route-params";
 export default function EditClassScreen(): ReactNode {
   const query = selectQueryItem(useTemplates(), useRouteId());
   return (
-    <RecordGate query={query}>{(template) => <EditTemplateForm template={template} />}</RecordGate>
+    <RecordLoader query={query}>
+      {(template) => <EditTemplateForm template={template} />}
+    </RecordLoader>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 
 import { PackageCorrectionForm } from "@/components/credits/package-correction-form";
-import { RecordGate } from "@/components/layout/query-view";
+import { RecordLoader } from "@/components/layout/query-view";
 import { usePackages } from "@/hooks/queries/use-credits";
 import { selectQueryItem } from "@/hooks/queries/use-screen-query";
 import { useRouteId } from "@/hooks/use-route-params";
@@ -9,8 +9,8 @@ import { useRouteId } from "@/hooks/use-route-params";
 export default function CorrectPackageScreen(): ReactNode {
   const query = selectQueryItem(usePackages(useRouteId()), useRouteId("packageId"));
   return (
-    <RecordGate query={query}>
+    <RecordLoader query={query}>
       {(lessonPackage) => <PackageCorrectionForm lessonPackage={lessonPackage} />}
-    </RecordGate>
+    </RecordLoader>
   );
 }
