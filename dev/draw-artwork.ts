@@ -44,7 +44,7 @@ const SVG_BY_NAME = {
     swell: "#96CCD2",
   }),
   "scene-dark": drawScene({
-    sun: "#B98A45",
+    sun: "#5F5233",
     headland: "#123640",
     sea: "#0E2F39",
     swell: "#0A242C",

@@ -1,13 +1,13 @@
 import { fromZonedTime } from "date-fns-tz";
 
-export const RIO_TIME_ZONE = "America/Sao_Paulo";
+const RIO_TIME_ZONE = "America/Sao_Paulo";
 export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 export const MINUTES_PER_DAY = 24 * 60;
 
 /** The booking window is today through today + WINDOW_DAYS. */
-export const WINDOW_DAYS = 30;
+const WINDOW_DAYS = 30;
 
 export type WallTime = { date: string; time: string };
 export type DateRange = { date: string; to: string };

@@ -12,7 +12,7 @@ import { addAccount } from "./account-routes";
 import { dispatchRequest, type Reply } from "./dispatch";
 import { SchoolState } from "./state";
 
-export type Faults = {
+type Faults = {
   /** Delays the response. The request takes effect at once. */
   delayMs?: number;
   /** Responds with an HTML page and this status, as a proxy or a captive portal does. */

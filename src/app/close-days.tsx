@@ -1,5 +1,6 @@
 import { closureSchema } from "@remada/core/api/closed-days";
 import type { ReactNode } from "react";
+import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { DateField } from "@/components/form/date-field";
@@ -14,6 +15,7 @@ import { useSchemaForm } from "@/hooks/use-schema-form";
 export default function CloseDaysScreen(): ReactNode {
   const { t } = useTranslation();
   const form = useSchemaForm(closureSchema, { date: useRouteDate(), until: null, reason: "" });
+  const firstDate: string = useWatch({ control: form.control, name: "date" });
   const write = useWrite((api) => api.closedDays.create, "timetable");
   return (
     <FormPage
@@ -28,7 +30,12 @@ export default function CloseDaysScreen(): ReactNode {
     >
       <Panel>
         <DateField name="date" label={t("fields.date")} />
-        <DateField name="until" label={t("closedDays.until")} emptyLabel={t("closedDays.oneDay")} />
+        <DateField
+          minimumDate={firstDate}
+          name="until"
+          label={t("closedDays.until")}
+          emptyLabel={t("closedDays.oneDay")}
+        />
         <TextField name="reason" label={t("fields.reason")} hint={t("closedDays.reasonHint")} />
       </Panel>
     </FormPage>

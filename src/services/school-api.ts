@@ -9,7 +9,7 @@ export type ResourceService<Resource extends Record<string, Endpoint>> = {
   [Name in keyof Resource]: ApiCall<EndpointInput<Resource[Name]>, EndpointOutput<Resource[Name]>>;
 };
 
-export type PhotoRequest = { uri: string; headers: Record<string, string> };
+type PhotoRequest = { uri: string; headers: Record<string, string> };
 
 /** The API client: one service per resource. Every call rejects with a RequestError. */
 export type SchoolApi = {

@@ -1,5 +1,4 @@
 export type TestResponse = { status: number; body: any; headers: Headers };
-export type HttpClient = ReturnType<typeof createHttpClient>;
 
 export function createHttpClient(baseUrl: string, token?: string) {
   async function sendRequest(

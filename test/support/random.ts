@@ -1,7 +1,5 @@
 import * as fc from "fast-check";
 
-export type Random = ReturnType<typeof createRandom>;
-
 const SAMPLE_COUNT = 20_000;
 
 /** A deterministic source of choices. */

@@ -7,7 +7,7 @@ import { LEVELS } from "./profile";
 export const MAX_IMPORT_ROWS = 2_000;
 const IMPORT_BODY_LIMIT_BYTES = 1024 * 1024;
 
-export const rosterTextSchema = z.strictObject({ text: z.string().min(1) });
+const rosterTextSchema = z.strictObject({ text: z.string().min(1) });
 
 const importedStudentSchema = z.object({
   name: z.string(),

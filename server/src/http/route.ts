@@ -10,7 +10,7 @@ import { findStoredResponse, getRequestDigest, storeResponse } from "./idempoten
 
 type Operation<Result> = (context: Context) => Promise<Result>;
 
-export type RequestContext = Context & {
+type RequestContext = Context & {
   clientAddress: string;
   /** Runs `operation` in a transaction, at most once per Idempotency-Key. */
   runWrite: <Result>(lockMode: LockMode, operation: Operation<Result>) => Promise<Result>;

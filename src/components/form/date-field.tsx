@@ -19,20 +19,23 @@ type DateFieldProps = {
   hint?: string;
   /** What an empty value means. Its presence makes the field optional. */
   emptyLabel?: string;
+  /** Defaults to today. */
+  minimumDate?: string;
   maximumDate?: string;
 };
 
-/** A date from today on. */
 export function DateField({
   name,
   label,
   hint,
   emptyLabel,
+  minimumDate,
   maximumDate,
 }: DateFieldProps): ReactNode {
   const { t } = useTranslation();
   const { formatFullDate } = useFormatter();
   const today = useToday();
+  const firstDate = minimumDate ?? today;
   const { value, error, setValue } = useFormField<string | null>(name);
   const [isPicking, setIsPicking] = useState(false);
   const text = value ? formatFullDate(value) : (emptyLabel ?? "");
@@ -64,8 +67,8 @@ export function DateField({
       {isPicking && (
         <DatePrompt
           label={label}
-          value={value && value > today ? value : today}
-          minimumDate={today}
+          value={value && value > firstDate ? value : firstDate}
+          minimumDate={firstDate}
           maximumDate={maximumDate}
           onSelect={setValue}
           onClose={() => setIsPicking(false)}

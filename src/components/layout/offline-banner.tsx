@@ -1,17 +1,12 @@
-import { notifyManager } from "@tanstack/react-query";
 import { type ReactNode, useSyncExternalStore } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { Callout } from "@/components/ui/callout";
 import { useFormatter } from "@/hooks/use-formatter";
-import { serverCache } from "@/lib/query/server-cache";
+import { serverCache, subscribeToCache } from "@/lib/query/server-cache";
 import { useClockStore } from "@/store/clock-store";
 import { centeredColumn, space } from "@/theme/metrics";
-
-function subscribeToCache(onChange: () => void): () => void {
-  return serverCache.getQueryCache().subscribe(notifyManager.batchCalls(onChange));
-}
 
 /** Returns the device time at which the oldest data on screen was loaded, or null if there is none. */
 function getOldestLoadTime(): number | null {

@@ -23,7 +23,7 @@ export function PageHeading({ title, subtitle, actions }: PageHeadingProps): Rea
         </Touchable>
       )}
       <Row gap="sm" wraps>
-        <Column fills style={styles.titles}>
+        <Column fills preferredWidth={120} style={styles.titles}>
           {title ? (
             <Typography role="heading" variant="title" maxFontSizeMultiplier={1.4}>
               {title}
@@ -45,5 +45,5 @@ const styles = StyleSheet.create({
   tabHeading: { paddingTop: space.xl, paddingBottom: space.xs },
   stackHeading: { paddingTop: space.sm },
   backButton: { alignSelf: "flex-start" },
-  titles: { gap: 0, flexBasis: 104 },
+  titles: { gap: 0 },
 });

@@ -14,6 +14,8 @@ import { radius, size, space } from "@/theme/metrics";
 
 import { useBottomMargin } from "./tab-insets";
 
+const NARROW_PILL_WIDTH = 64;
+
 const TAB_ICONS = {
   index: "calendar",
   lessons: "ticket",
@@ -71,6 +73,7 @@ export function CapsuleTabBar({ state, navigation }: BottomTabBarProps): ReactNo
                   color={color}
                   numberOfLines={1}
                   adjustsFontSizeToFit
+                  style={pillWidth < NARROW_PILL_WIDTH && styles.narrowLabel}
                   maxFontSizeMultiplier={1.2}
                 >
                   {t(`tabs.${name}`)}
@@ -107,5 +110,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.capsule,
     overflow: "hidden",
   },
+  narrowLabel: { fontSize: 10 },
   tab: { flex: 1, alignItems: "center" },
 });

@@ -39,7 +39,7 @@ export function Callout({
         { backgroundColor: palette.fills[tone], borderColor: palette.hairline },
       ]}
     >
-      <Column fills style={styles.message}>
+      <Column fills preferredWidth={180} style={styles.message}>
         <IconLine icon={icon} text={message} color={tone} />
       </Column>
       {action}
@@ -55,5 +55,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.field,
     borderWidth: 1,
   },
-  message: { flexBasis: 180, paddingVertical: space.md },
+  message: { paddingVertical: space.md },
 });

@@ -28,11 +28,11 @@ export function Chip({
     <ControlSurface
       isAccent={isSelected}
       aria-checked={isSelected}
-      style={isCompact ? styles.compact : styles.chip}
+      style={[styles.chip, icon && styles.withIcon, isCompact && styles.compact]}
       {...touchableProps}
     >
       {icon && <Icon name={icon} size={16} color={color} />}
-      <Typography variant="label" color={color}>
+      <Typography variant="label" color={color} maxFontSizeMultiplier={isCompact ? 1.2 : 2}>
         {label}
       </Typography>
     </ControlSurface>
@@ -82,7 +82,8 @@ export function ChipGroup<Value>({
 
 const styles = StyleSheet.create({
   chip: { paddingHorizontal: space.lg, paddingVertical: space.xs },
-  compact: { paddingHorizontal: space.xs, flexGrow: 1 },
+  withIcon: { paddingHorizontal: space.md, gap: 6 },
+  compact: { paddingHorizontal: space.xs, flexBasis: "13.7%" },
   // Seven 44-point chips fit inside a panel on a 390-point screen.
   compactGroup: { columnGap: 2 },
 });

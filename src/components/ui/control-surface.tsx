@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
 import { usePalette } from "@/hooks/use-palette";
-import { radius, space } from "@/theme/metrics";
+import { size, space } from "@/theme/metrics";
 
 import { AccentFill } from "./accent-fill";
 import { Touchable, type TouchableProps } from "./touchable";
@@ -36,7 +36,7 @@ const styles = StyleSheet.create({
     alignItems: "center",
     gap: space.sm,
     maxWidth: "100%",
-    borderRadius: radius.capsule,
+    borderRadius: size.target / 2,
     overflow: "hidden",
   },
 });

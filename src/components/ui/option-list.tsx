@@ -4,7 +4,7 @@ import { Card } from "./card";
 import { Icon } from "./icon";
 import { Column } from "./stack";
 
-export type Option<Value> = { value: Value; label: string; description?: string };
+type Option<Value> = { value: Value; label: string; description?: string };
 
 type OptionListProps<Value> = {
   label: string;

@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View, type ViewProps } from "react-native";
+import { PixelRatio, StyleSheet, View, type ViewProps } from "react-native";
 
 import { space } from "@/theme/metrics";
 
@@ -19,18 +19,29 @@ export function Row({
   );
 }
 
-/** With `fills`, takes a Row's free width. A wrapping Row breaks the line before it gets too narrow. */
+type ColumnProps = StackProps & {
+  /** Takes a Row's free width. */
+  fills?: boolean;
+  /** A wrapping Row breaks its line before this column gets narrower. It grows with the text size. */
+  preferredWidth?: number;
+};
+
 export function Column({
   gap = "xs",
   fills,
+  preferredWidth = 112,
   style,
   ...viewProps
-}: StackProps & { fills?: boolean }): ReactNode {
-  return <View style={[{ gap: space[gap] }, fills && styles.filling, style]} {...viewProps} />;
+}: ColumnProps): ReactNode {
+  const filling = fills && {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: preferredWidth * PixelRatio.getFontScale(),
+  };
+  return <View style={[{ gap: space[gap] }, filling, style]} {...viewProps} />;
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", maxWidth: "100%" },
   wrapping: { flexWrap: "wrap" },
-  filling: { flexGrow: 1, flexShrink: 1, flexBasis: 112 },
 });

@@ -2,7 +2,7 @@ import type { Booking, NewBooking } from "@remada/core/api/bookings";
 import type { Schedule, Slot } from "@remada/core/api/slots";
 
 import { getWindowKey } from "@/lib/query/cache-keys";
-import { serverCache } from "@/lib/query/server-cache";
+import { patchCachedData } from "@/lib/query/server-cache";
 
 import { useWrite, type Write } from "./use-write";
 
@@ -20,15 +20,12 @@ function applyToSlot(slot: Slot, { id, slot_id, status, package_expires_on }: Bo
 
 /** Shows the result without waiting for a refetch, which a weak signal may not deliver. */
 function applyToCache(booking: Booking): Booking {
-  serverCache.setQueryData<Slot>(
-    ["slot", booking.slot_id],
-    (slot) => slot && applyToSlot(slot, booking),
-  );
-  serverCache.setQueryData<Schedule>(
-    getWindowKey("schedule"),
-    (schedule) =>
-      schedule && { ...schedule, items: schedule.items.map((slot) => applyToSlot(slot, booking)) },
-  );
+  const patchSlot = (slot: Slot): Slot => applyToSlot(slot, booking);
+  patchCachedData(["slot", booking.slot_id], patchSlot);
+  patchCachedData<Schedule>(getWindowKey("schedule"), (schedule) => ({
+    ...schedule,
+    items: schedule.items.map(patchSlot),
+  }));
   return booking;
 }
 

@@ -1,8 +1,9 @@
 import type { ClosedDay } from "@remada/core/api/closed-days";
 import type { Schedule, Slot, SlotDetail } from "@remada/core/api/slots";
 import { addDays, getRioDate } from "@remada/core/rio-time";
+import { useSyncExternalStore } from "react";
 
-import { serverCache } from "@/lib/query/server-cache";
+import { serverCache, subscribeToCache } from "@/lib/query/server-cache";
 import { getServerTime } from "@/store/clock-store";
 
 import { useCurrentUser } from "../use-current-user";
@@ -51,6 +52,8 @@ export function useSlot(slotId: string): ScreenQuery<SlotDetail> {
   const query = useScreenQuery(["slot", slotId], (api) =>
     api.slots.get({ params: { id: slotId } }),
   );
-  const listedSlot = findNewerListedSlot(slotId, query.dataUpdatedAt);
+  const listedSlot = useSyncExternalStore(subscribeToCache, () =>
+    findNewerListedSlot(slotId, query.dataUpdatedAt),
+  );
   return listedSlot ? { ...query, data: { ...query.data, ...listedSlot } } : query;
 }

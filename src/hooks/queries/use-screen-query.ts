@@ -25,7 +25,7 @@ export type PagedQuery<Item> = ScreenQuery<Item[]> & {
   loadNextPage: () => void;
 };
 
-export type WithRange<Data> = Data & { range: DateRange };
+type WithRange<Data> = Data & { range: DateRange };
 
 /** A query that fetches only while its screen is focused, and refreshes stale data on return. */
 export function useScreenQuery<Data>(

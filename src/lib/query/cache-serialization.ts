@@ -3,7 +3,7 @@ import type { PersistedClient } from "@tanstack/react-query-persist-client";
 import { CACHE_SCHEMAS, type CacheFamily } from "./cache-keys";
 
 /** Android cannot read an AsyncStorage entry larger than its 2 MB cursor window. */
-export const MAX_CACHE_BYTES = 1_500_000;
+const MAX_CACHE_BYTES = 1_500_000;
 
 type StoredQuery = PersistedClient["clientState"]["queries"][number];
 

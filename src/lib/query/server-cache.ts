@@ -1,13 +1,13 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { createAsyncStoragePersister } from "@tanstack/query-async-storage-persister";
-import { QueryClient } from "@tanstack/react-query";
+import { notifyManager, QueryClient } from "@tanstack/react-query";
 import {
   persistQueryClientRestore,
   persistQueryClientSubscribe,
 } from "@tanstack/react-query-persist-client";
 
 import { USER_KEY_PREFIX } from "../session/user-storage";
-import { type CacheFamily, type ChangeKind, STALE_FAMILIES } from "./cache-keys";
+import { type CacheFamily, type CacheKey, type ChangeKind, STALE_FAMILIES } from "./cache-keys";
 import { deserializeCache, serializeCache } from "./cache-serialization";
 
 const CACHE_FORMAT_VERSION = "1";
@@ -19,6 +19,17 @@ export const serverCache = new QueryClient({
     mutations: { networkMode: "always", gcTime: 0 },
   },
 });
+
+export function subscribeToCache(onChange: () => void): () => void {
+  return serverCache.getQueryCache().subscribe(notifyManager.batchCalls(onChange));
+}
+
+/** Edits cached data without changing the time at which it counts as loaded. */
+export function patchCachedData<Data>(queryKey: CacheKey, patch: (data: Data) => Data): void {
+  const state = serverCache.getQueryState<Data>(queryKey);
+  if (state?.data === undefined) return;
+  serverCache.setQueryData<Data>(queryKey, patch(state.data), { updatedAt: state.dataUpdatedAt });
+}
 
 export function refreshAfterChange(change: ChangeKind): Promise<void> {
   const families: CacheFamily[] = STALE_FAMILIES[change];
