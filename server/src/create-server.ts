@@ -1,6 +1,5 @@
 import compress from "@fastify/compress";
 import cors from "@fastify/cors";
-import helmet from "@fastify/helmet";
 import { DEFAULT_BODY_LIMIT_BYTES, SERVER_TIME_HEADER } from "@remada/core/api/endpoint";
 import Fastify, { type FastifyInstance, LogController } from "fastify";
 
@@ -31,6 +30,13 @@ declare module "fastify" {
   }
 }
 
+const SECURITY_HEADERS = {
+  "cache-control": "no-store",
+  "content-security-policy": "default-src 'none'; frame-ancestors 'none'",
+  "strict-transport-security": "max-age=31536000",
+  "x-content-type-options": "nosniff",
+};
+
 export async function createServer(settings: Settings, clock: Clock): Promise<FastifyInstance> {
   const app = Fastify({
     logger: { level: settings.LOG_LEVEL, serializers: { err: serializeError } },
@@ -52,13 +58,12 @@ export async function createServer(settings: Settings, clock: Clock): Promise<Fa
   app.setErrorHandler(sendError);
   app.setNotFoundHandler(sendNotFound);
   app.addHook("onSend", (_request, reply, _payload, done) => {
-    reply.header(SERVER_TIME_HEADER, clock().toISOString()).header("cache-control", "no-store");
+    reply.header(SERVER_TIME_HEADER, clock().toISOString()).headers(SECURITY_HEADERS);
     // During shutdown, a kept-alive socket would delay the exit until its idle timeout.
     if (!app.server.listening) reply.header("connection", "close");
     done();
   });
 
-  await app.register(helmet);
   await app.register(compress, { encodings: ["gzip"], globalDecompression: false });
   if (settings.CORS_ORIGINS.length > 0) {
     await app.register(cors, {

@@ -1,4 +1,5 @@
 import { drizzle } from "drizzle-orm/node-postgres";
+import type { PoolClient } from "pg";
 
 import type { Database, PooledDatabase } from "./connection";
 
@@ -13,6 +14,8 @@ const BEGIN_STATEMENTS: Record<LockMode, string> = {
   exclusive: `begin; select pg_advisory_xact_lock(${SCHOOL_LOCK_ID})`,
 };
 
+const databasesByClient = new WeakMap<PoolClient, Database>();
+
 /** Runs `operation` under the school-wide lock. It then locks the student's row, then the slot's. */
 export async function runTransaction<Result>(
   pooledDatabase: PooledDatabase,
@@ -20,7 +23,8 @@ export async function runTransaction<Result>(
   operation: (db: Database) => Promise<Result>,
 ): Promise<Result> {
   const client = await pooledDatabase.$client.connect();
-  const db = drizzle(client);
+  const db = databasesByClient.get(client) ?? drizzle(client);
+  databasesByClient.set(client, db);
   let isBroken = false;
   try {
     await client.query(BEGIN_STATEMENTS[lockMode]);

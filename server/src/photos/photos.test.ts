@@ -45,6 +45,19 @@ test.for([
   );
 });
 
+test("a photo is served as an uncacheable JPEG that browsers must not sniff", async ({
+  school,
+}) => {
+  const { photo_url } = requireSuccess(
+    await school.admin.put("/profile", { photo: await createBase64Photo() }),
+  );
+  expect(Object.fromEntries((await school.admin.get(photo_url)).headers)).toMatchObject({
+    "content-type": "image/jpeg",
+    "cache-control": "no-store",
+    "x-content-type-options": "nosniff",
+  });
+});
+
 test("a replaced photo is deleted", async ({ school }) => {
   const first = requireSuccess(
     await school.admin.put("/profile", { photo: await createBase64Photo() }),
