@@ -3,6 +3,7 @@ import {
   IDEMPOTENCY_KEY_HEADER,
   SERVER_TIME_HEADER,
 } from "@remada/core/api/endpoint";
+import { endpoints } from "@remada/core/api/endpoints";
 import { errorResponseSchema, isErrorCode } from "@remada/core/errors";
 import { type AxiosResponse, create as createAxios, isAxiosError } from "axios";
 
@@ -49,7 +50,14 @@ export function createHttpTransport(baseUrl: string, bindings: TransportBindings
     validateStatus: null,
   });
 
-  return async (endpoint, { params, query, body }, options) => {
+  // One timeout may be a slow request. If the health check times out too, the server is unreachable.
+  function handleNetworkError(endpoint: Endpoint, { code }: RequestError): void {
+    if (code === "unreachable" || endpoint === endpoints.health.check)
+      bindings.onServerUnreachable();
+    else sendRequest(endpoints.health.check, {}).catch(() => {});
+  }
+
+  const sendRequest: Transport = async (endpoint, { params, query, body }, options) => {
     const token = bindings.getAccessToken();
     const needsToken = endpoint.access !== "public";
     if (needsToken && !token) throw new RequestError("session_changed");
@@ -73,7 +81,7 @@ export function createHttpTransport(baseUrl: string, bindings: TransportBindings
     if (bindings.getAccessToken() !== token) throw new RequestError("session_changed");
 
     if (response instanceof RequestError) {
-      if (response.code === "unreachable") bindings.onServerUnreachable();
+      handleNetworkError(endpoint, response);
       throw response;
     }
     // Only the API sends this header. A captive portal or a proxy's error page does not.
@@ -86,4 +94,5 @@ export function createHttpTransport(baseUrl: string, bindings: TransportBindings
     if (needsToken && response.status === 401) bindings.onUnauthenticated();
     return parseResponse(endpoint, response);
   };
+  return sendRequest;
 }

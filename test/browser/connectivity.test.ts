@@ -55,6 +55,26 @@ test("the app recovers by itself when the server restarts", async ({ school, ope
   await expect(getText(page, /^Offline/)).toHaveCount(0);
 });
 
+test("a connection that never responds shows the offline banner", async ({ school, openApp }) => {
+  const { page } = await openSchedule(school, openApp);
+  await page.route(`${school.url}/**`, () => {});
+  await openTab(page, "Reports");
+  await expect(getText(page, /^Offline/)).toBeVisible({ timeout: 45_000 });
+});
+
+test("returning to the app on a later day moves today on and extends the window", async ({
+  school,
+  openApp,
+}) => {
+  const { page } = await openSchedule(school, openApp);
+  school.setClock("2027-03-04", "08:00");
+  await page.clock.setSystemTime(school.getNow());
+  await page.evaluate(() => document.dispatchEvent(new Event("visibilitychange")));
+  await expect(getText(page, "Thursday, 4 March")).toBeVisible();
+  await selectOption(page, "Thursday, 1 April");
+  await expect(getButton(page, /15:00.*Open/)).toBeVisible();
+});
+
 test("a damaged cache is dropped quietly", async ({ school, openApp }) => {
   const { page, student } = await openSchedule(school, openApp);
   await page.addInitScript(
