@@ -65,6 +65,35 @@ test("in Berlin, Schedule shows Rio's date and times while it is still yesterday
   await expect(getText(page, "Cancel by 21:45")).toBeVisible();
 });
 
+test("in Berlin, a teacher marks a lesson of Rio's previous date", async ({ school, openApp }) => {
+  const teacher = await school.addUser("teacher");
+  const slot = await school.addSlot({ date: TODAY, start_time: "20:30", teacher_id: teacher.id });
+  const [student] = await school.addBookedStudents(slot, 1);
+  school.setClock(TODAY, "21:00");
+  const page = await openApp(teacher, { timezoneId: "Europe/Berlin", deniesPermissions: true });
+  await pressButton(page, /20:30.*Past/);
+  await expect(getText(page, student.name)).toBeVisible();
+  await pressButton(page, "Mark all as attended");
+  await expect(page.getByRole("radio", { name: "Attended" })).toBeChecked();
+});
+
+test("in Berlin, an admin books with a package on its last day in Rio", async ({
+  school,
+  openApp,
+}) => {
+  const [slot, student] = [await school.addSlot(), await school.addStudent({ name: "Ana" })];
+  await school.grantPackage(student, 1, TODAY);
+  school.setClock(TODAY, "21:00");
+  const page = await openApp(school.admin, {
+    timezoneId: "Europe/Berlin",
+    path: `/slots/${slot.id}`,
+  });
+  await pressButton(page, "Book for student");
+  await pressButton(page, /Ana.*1 credit/);
+  await pressButton(page, "Book · 1 credit");
+  await expect(getButton(page, "Cancel the booking of Ana")).toBeVisible();
+});
+
 test("a wrong device clock is corrected by the server's", async ({ school, openApp }) => {
   await school.addSlot({ date: TODAY, start_time: "15:00" });
   const page = await openApp(await school.addStudent(), {

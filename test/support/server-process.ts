@@ -30,10 +30,10 @@ export async function startServerProcess(
     void exit.then(([code]) => reject(new Error(`Server exited with code ${code}: ${output}`)));
   });
 
-  async function stop(signal: NodeJS.Signals = "SIGTERM"): Promise<number | null> {
+  async function stopProcess(signal: NodeJS.Signals = "SIGTERM"): Promise<number | null> {
     child.kill(signal);
     await exit;
     return child.exitCode;
   }
-  return { url, child, getOutput: () => output, stop };
+  return { url, child, getOutput: () => output, stop: stopProcess };
 }
