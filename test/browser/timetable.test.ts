@@ -35,6 +35,19 @@ test("a class is added to several weekdays at once", async ({ school, openApp })
     .toMatchObject([1, 5].map((weekday) => ({ weekday, start_time: "07:00", capacity: 8 })));
 });
 
+for (const width of [390, 1280]) {
+  test(`the seven weekdays fit on one line at ${width} points`, async ({ school, openApp }) => {
+    const page = await openApp(school.admin, {
+      path: "/timetable/new",
+      viewport: { width, height: 844 },
+    });
+    const weekdays = page.getByRole("checkbox");
+    await expect(weekdays).toHaveCount(7);
+    const topOffsets = await weekdays.evaluateAll((chips) => chips.map((chip) => chip.offsetTop));
+    expect(new Set(topOffsets).size).toBe(1);
+  });
+}
+
 test("copying a day onto an identical class asks first", async ({ school, openApp }) => {
   await school.addSlot({ weekdays: [2, 3] });
   const page = await openApp(school.admin, { path: "/timetable?weekday=2" });

@@ -13,7 +13,12 @@ export function Row({
 }: StackProps & { wraps?: boolean }): ReactNode {
   return (
     <View
-      style={[styles.row, { gap: space[gap] }, wraps && styles.wrapping, style]}
+      style={[
+        styles.row,
+        { columnGap: space[gap], rowGap: space[gap] },
+        wraps && styles.wrapping,
+        style,
+      ]}
       {...viewProps}
     />
   );
