@@ -2,7 +2,7 @@ import { MINUTE_MS } from "@remada/core/rio-time";
 import { useEffect, useRef } from "react";
 
 import { useNow, useToday } from "@/hooks/use-now";
-import { serverCache } from "@/lib/query/server-cache";
+import { refreshQueries } from "@/lib/query/server-cache";
 import { getServerTime, tickClock } from "@/store/clock-store";
 
 /** Advances the clock just after each whole minute, and refreshes all data when Rio's date changes. */
@@ -19,8 +19,7 @@ export function ClockTicker(): null {
   useEffect(() => {
     if (previousDate.current === today) return;
     previousDate.current = today;
-    // A first fetch that is still in flight asks for the old window, so it is cancelled.
-    void serverCache.cancelQueries().then(() => serverCache.invalidateQueries());
+    void refreshQueries();
   }, [today]);
 
   return null;

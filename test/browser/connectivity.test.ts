@@ -101,6 +101,26 @@ test("a booking whose response is lost is retried with the same key and happens 
   expect(await student.getCredits()).toBe(1);
 });
 
+test("a slot response that predates a booking does not hide the booking", async ({
+  school,
+  openApp,
+}) => {
+  const { page } = await openSchedule(school, openApp);
+  let releaseResponse;
+  await interceptResponse(page, `${school.url}/slots/*`, (route, response) => {
+    releaseResponse = () => route.fulfill({ response });
+  });
+  await pressButton(page, /15:00/);
+  await expect.poll(() => releaseResponse).toBeDefined();
+  await pressButton(page, "Book · 1 credit");
+  await expect(getText(page, "Lesson booked")).toBeVisible();
+
+  await releaseResponse();
+  // The toast lasts long enough for the released response to be processed.
+  await expect(getText(page, "Lesson booked")).toHaveCount(0);
+  await expect(getButton(page, "Cancel booking")).toBeVisible();
+});
+
 test("a grant that times out after 15 seconds is retried and happens once", async ({
   school,
   openApp,

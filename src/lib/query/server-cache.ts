@@ -1,6 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { createAsyncStoragePersister } from "@tanstack/query-async-storage-persister";
-import { notifyManager, QueryClient } from "@tanstack/react-query";
+import { notifyManager, type Query, QueryClient } from "@tanstack/react-query";
 import {
   persistQueryClientRestore,
   persistQueryClientSubscribe,
@@ -31,11 +31,20 @@ export function patchCachedData<Data>(queryKey: CacheKey, patch: (data: Data) =>
   serverCache.setQueryData<Data>(queryKey, patch(state.data), { updatedAt: state.dataUpdatedAt });
 }
 
+/** Marks queries stale and refetches the active ones, discarding any response still in flight. */
+export async function refreshQueries(
+  isOutdated: (query: Query) => boolean = () => true,
+): Promise<void> {
+  // invalidateQueries restarts a refetch, but would accept the response to a query's first fetch.
+  await serverCache.cancelQueries({
+    predicate: (query) => isOutdated(query) && query.state.data === undefined,
+  });
+  await serverCache.invalidateQueries({ predicate: isOutdated });
+}
+
 export function refreshAfterChange(change: ChangeKind): Promise<void> {
   const families: CacheFamily[] = STALE_FAMILIES[change];
-  return serverCache.invalidateQueries({
-    predicate: ({ queryKey }) => families.includes(queryKey[0] as CacheFamily),
-  });
+  return refreshQueries(({ queryKey }) => families.includes(queryKey[0] as CacheFamily));
 }
 
 /** Restores a user's cache and keeps saving it. The returned function stops that and deletes it. */
