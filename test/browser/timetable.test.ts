@@ -11,12 +11,6 @@ import {
   selectOption,
 } from "../support/page-actions";
 
-async function listSlotField(school, field) {
-  return (await school.admin.getItems(`/slots?date=${TODAY}&to=2027-03-31`)).map(
-    (slot) => slot[field],
-  );
-}
-
 async function openBookedClass(school, openApp) {
   const [student] = await school.addBookedStudents(await school.addSlot(), 1);
   await student.put("/profile", { name: "Ana", language: "pt", phone: "21998765432" });
@@ -72,7 +66,7 @@ test("a new time shows its effect and keeps booked lessons by default", async ({
   );
   await pressButton(page, "Confirm change");
   await expect(getButton(page, /09:30/)).toBeVisible();
-  expect(await listSlotField(school, "start_time")).toEqual([
+  expect(await school.listSlotField("start_time")).toEqual([
     "09:00",
     "09:30",
     "09:30",
@@ -114,7 +108,7 @@ test("pausing keeps the booked lesson", async ({ school, openApp }) => {
   await pressButton(page, "Save");
   await pressButton(page, "Confirm change");
   await expect(getButton(page, /09:00.*Paused/)).toBeVisible();
-  expect(await listSlotField(school, "booked_count")).toEqual([1]);
+  expect(await school.listSlotField("booked_count")).toEqual([1]);
 });
 
 test("deleting can cancel the booked lesson", async ({ school, openApp }) => {
@@ -125,7 +119,7 @@ test("deleting can cancel the booked lesson", async ({ school, openApp }) => {
   await selectOption(page, "Cancel them and return the credits");
   await pressButton(page, "Confirm change");
   await expect(getHeading(page, "Tell the students")).toBeVisible();
-  expect(await listSlotField(school, "status")).toEqual(["closed"]);
+  expect(await school.listSlotField("status")).toEqual(["closed"]);
 });
 
 test("a substituted slot is flagged until it is reset", async ({ school, openApp }) => {

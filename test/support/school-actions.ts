@@ -100,6 +100,8 @@ export function createSchoolActions(baseUrl: string, admin: TestUser) {
     grantPackage,
     addSlot,
     addBookedStudents,
+    listSlotField: async (field: string, range = `date=${TODAY}&to=2027-03-31`) =>
+      (await admin.getItems(`/slots?${range}`)).map((slot) => slot[field]),
     getSlot: (slot: { id: string }) => admin.getBody(`/slots/${slot.id}`),
   };
 }

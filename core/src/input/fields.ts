@@ -76,8 +76,8 @@ export const timeField = z
   .pipe(z.iso.time({ precision: -1 }));
 
 export const phoneField = createLineField(40)
-  .refine((text) => normalizePhone(text) !== null, reportIssue("invalid_phone"))
-  .overwrite((text) => normalizePhone(text) ?? text);
+  .transform(normalizePhone)
+  .refine((phone) => phone !== null, reportIssue("invalid_phone"));
 
 export const photoField = z
   .base64()

@@ -1,6 +1,7 @@
 import type { Booking } from "@remada/core/api/bookings";
 import type { AffectedStudent } from "@remada/core/api/confirmation";
 
+import { PORTUGUESE_COLLATION } from "../database/columns";
 import { defineStatement } from "../database/queries";
 
 /** A booking with the student and slot fields that cancelling or moving it needs. */
@@ -20,7 +21,7 @@ const SELECT_DETAILS = `
   join profiles on profiles.id = bookings.student_id
   join packages on packages.id = package_id`;
 
-const EARLIEST_FIRST = `order by date, start_time, slot_id, name collate "pt-BR-x-icu", bookings.id`;
+const EARLIEST_FIRST = `order by date, start_time, slot_id, name ${PORTUGUESE_COLLATION}, bookings.id`;
 
 export const selectBooking = defineStatement<[bookingId: string], BookingDetail>(
   "select_booking",

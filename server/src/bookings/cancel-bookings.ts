@@ -51,8 +51,8 @@ export async function cancelBookings(
 ): Promise<AffectedStudent[]> {
   if (details.length === 0) return [];
   const { db, actor, now } = context;
-  const isSingle = cause.kind === "booking_cancelled";
-  const refunded = isSingle ? cause.refunded : true;
+  const isWholeLesson = cause.kind !== "booking_cancelled";
+  const refunded = isWholeLesson || cause.refunded;
 
   const bookingIds = details.map((booking) => booking.id);
   const cancelledRows = await markCancelled(db, bookingIds, now.toISOString(), actor.id, refunded);
@@ -72,6 +72,6 @@ export async function cancelBookings(
     ...buildTeacherNotices(details, cause),
   ]);
   return details.map((booking) =>
-    toAffectedStudent(booking, { reason: isSingle ? null : cause.reason }),
+    toAffectedStudent(booking, { reason: isWholeLesson ? cause.reason : null }),
   );
 }

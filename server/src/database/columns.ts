@@ -23,8 +23,10 @@ export const wallTime = customType<{ data: string; driverData: string }>({
 
 export const bytea = customType<{ data: Buffer }>({ dataType: () => "bytea" });
 
+export const PORTUGUESE_COLLATION = 'collate "pt-BR-x-icu"';
+
 export function collateInPortuguese(value: AnyColumn | SQL): SQL {
-  return sql`${value} collate "pt-BR-x-icu"`;
+  return sql`${value} ${sql.raw(PORTUGUESE_COLLATION)}`;
 }
 
 /** Lower-cases `value` and removes its accents. */

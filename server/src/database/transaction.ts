@@ -16,7 +16,7 @@ const BEGIN_STATEMENTS: Record<LockMode, string> = {
 
 const databasesByClient = new WeakMap<PoolClient, Database>();
 
-/** Runs `operation` under the school-wide lock. It then locks the student's row, then the slot's. */
+/** Runs `operation` under the school-wide lock. `operation` must lock a student before a slot. */
 export async function runTransaction<Result>(
   pooledDatabase: PooledDatabase,
   lockMode: LockMode,

@@ -11,10 +11,6 @@ async function addBookedClass(school, studentCount = 1) {
   return { slot, student: students[0], path: `/slot-templates/${slot.template_id}` };
 }
 
-async function listSlotField(school, field, range = `date=${TODAY}&to=2027-03-31`) {
-  return (await school.admin.getItems(`/slots?${range}`)).map((slot) => slot[field]);
-}
-
 describe("conflicts", () => {
   test("parallel classes with different teachers need no confirmation", async ({ school }) => {
     await school.addSlot({ teacher_id: (await school.addUser("teacher")).id });
@@ -53,7 +49,7 @@ test("copying a weekday generates its classes on the other weekdays", async ({ s
   await school.addSlot();
   await school.addSlot({ start_time: "15:00" });
   await school.admin.post("/slot-templates/copy", { source_weekday: 2, weekdays: [3, 4] });
-  expect(await listSlotField(school, "start_time", "date=2027-03-03&to=2027-03-05")).toEqual([
+  expect(await school.listSlotField("start_time", "date=2027-03-03&to=2027-03-05")).toEqual([
     "09:00",
     "15:00",
     "09:00",
@@ -74,7 +70,7 @@ describe("a new time", () => {
   test("moves empty slots without confirmation", async ({ school }) => {
     const { path } = await addBookedClass(school, 0);
     await school.admin.patch(path, { start_time: "09:30" });
-    expect(await listSlotField(school, "start_time")).toEqual(Array(5).fill("09:30"));
+    expect(await school.listSlotField("start_time")).toEqual(Array(5).fill("09:30"));
   });
 
   test("reports its effect and changes nothing until confirmed", async ({ school }) => {
@@ -84,7 +80,7 @@ describe("a new time", () => {
       moved_empty_count: 4,
       lessons: [{ date: TOMORROW, outcome: "movable", students: [{ name: student.name }] }],
     });
-    expect(await listSlotField(school, "start_time")).toEqual(Array(5).fill("09:00"));
+    expect(await school.listSlotField("start_time")).toEqual(Array(5).fill("09:00"));
   });
 
   test("asks again if a booking arrives before the confirmation", async ({ school }) => {
@@ -100,14 +96,14 @@ describe("a new time", () => {
   test("keeps booked slots by default, with no second slot on their date", async ({ school }) => {
     const { path } = await addBookedClass(school);
     await school.admin.sendConfirmed("PATCH", path, { start_time: "09:30" });
-    expect(await listSlotField(school, "start_time")).toEqual([
+    expect(await school.listSlotField("start_time")).toEqual([
       "09:00",
       "09:30",
       "09:30",
       "09:30",
       "09:30",
     ]);
-    expect(await listSlotField(school, "differs_from_timetable")).toEqual([
+    expect(await school.listSlotField("differs_from_timetable")).toEqual([
       true,
       false,
       false,
@@ -127,7 +123,7 @@ describe("a new time", () => {
     expect(response.body.affected).toMatchObject([
       { name: student.name, start_time: "09:00", moved_to: { start_time: "09:30" } },
     ]);
-    expect(await listSlotField(school, "start_time")).toEqual(Array(5).fill("09:30"));
+    expect(await school.listSlotField("start_time")).toEqual(Array(5).fill("09:30"));
   });
 
   test.for([
@@ -153,14 +149,14 @@ describe("a new time", () => {
     const { path } = await addBookedClass(school, 0);
     school.setClock(TOMORROW, "10:00");
     await school.admin.patch(path, { start_time: "15:00" });
-    expect(await listSlotField(school, "start_time", `date=${TOMORROW}`)).toEqual(["09:00"]);
+    expect(await school.listSlotField("start_time", `date=${TOMORROW}`)).toEqual(["09:00"]);
   });
 
   test("removes today's empty slot if the new start has passed", async ({ school }) => {
     const { path } = await addBookedClass(school, 0);
     school.setClock(TOMORROW, "08:00");
     await school.admin.patch(path, { start_time: "07:00" });
-    expect(await listSlotField(school, "id", `date=${TOMORROW}`)).toEqual([]);
+    expect(await school.listSlotField("id", `date=${TOMORROW}`)).toEqual([]);
   });
 });
 
@@ -169,7 +165,7 @@ describe("a new capacity", () => {
     const { path } = await addBookedClass(school, 3);
     const response = await school.admin.sendConfirmed("PATCH", path, { capacity: 2 });
     expect(response.effect.lessons).toMatchObject([{ date: TOMORROW, outcome: "capacity_floor" }]);
-    expect(await listSlotField(school, "capacity")).toEqual([3, 2, 2, 2, 2]);
+    expect(await school.listSlotField("capacity")).toEqual([3, 2, 2, 2, 2]);
   });
 
   test("skips an overridden capacity, while other fields follow the template", async ({
@@ -190,49 +186,49 @@ describe.for([
   test("removes empty slots and keeps booked ones by default", async ({ school }) => {
     const { path } = await addBookedClass(school);
     await school.admin.sendConfirmed(method, path, body);
-    expect(await listSlotField(school, "booked_count")).toEqual([1]);
+    expect(await school.listSlotField("booked_count")).toEqual([1]);
   });
 
   test("cancels and refunds booked slots with cancel_booked", async ({ school }) => {
     const { path, student } = await addBookedClass(school);
     const response = await school.admin.sendConfirmed(method, path, body, { cancel_booked: true });
     expect(response.body.affected).toMatchObject([{ student_id: student.id, moved_to: null }]);
-    expect(await listSlotField(school, "status")).toEqual(["closed"]);
+    expect(await school.listSlotField("status")).toEqual(["closed"]);
     expect(await student.getCredits()).toBe(1);
   });
 });
 
 test("resuming a paused class restores its overrides and cancellations", async ({ school }) => {
   const { path } = await addBookedClass(school, 0);
-  const [firstId, secondId] = await listSlotField(school, "id");
+  const [firstId, secondId] = await school.listSlotField("id");
   await school.admin.put(`/slots/${firstId}/capacity`, { capacity: 9 });
   await school.admin.post(`/slots/${secondId}/cancel`, { reason: "Contest" });
   await school.admin.patch(path, { active: false });
   await school.admin.patch(path, { active: true });
-  expect(await listSlotField(school, "capacity")).toEqual([9, 4, 4, 4, 4]);
-  expect(await listSlotField(school, "status")).toEqual(["open", "closed", "open", "open", "open"]);
+  expect(await school.listSlotField("capacity")).toEqual([9, 4, 4, 4, 4]);
+  expect(await school.listSlotField("status")).toEqual(["open", "closed", "open", "open", "open"]);
 });
 
 describe("effective_from", () => {
   test("changes slots from that date and keeps their ids", async ({ school }) => {
     const { path } = await addBookedClass(school);
-    const slotIds = await listSlotField(school, "id");
+    const slotIds = await school.listSlotField("id");
     await school.admin.patch(path, { start_time: "08:00", effective_from: "2027-03-16" });
-    expect(await listSlotField(school, "start_time")).toEqual([
+    expect(await school.listSlotField("start_time")).toEqual([
       "09:00",
       "09:00",
       "08:00",
       "08:00",
       "08:00",
     ]);
-    expect(await listSlotField(school, "id")).toEqual(slotIds);
+    expect(await school.listSlotField("id")).toEqual(slotIds);
   });
 
   test("beyond the window applies when the window reaches it", async ({ school }) => {
     const { path } = await addBookedClass(school);
     await school.admin.patch(path, { start_time: "08:00", effective_from: "2027-05-01" });
     school.setClock("2027-04-15", "08:00");
-    expect(await listSlotField(school, "start_time", "date=2027-04-15&to=2027-05-15")).toEqual([
+    expect(await school.listSlotField("start_time", "date=2027-04-15&to=2027-05-15")).toEqual([
       "09:00",
       "09:00",
       "08:00",
@@ -243,7 +239,7 @@ describe("effective_from", () => {
   test("on a deletion keeps the earlier slots", async ({ school }) => {
     const { path } = await addBookedClass(school);
     await school.admin.delete(`${path}?effective_from=2027-03-16`);
-    expect(await listSlotField(school, "date")).toEqual([TOMORROW, "2027-03-09"]);
+    expect(await school.listSlotField("date")).toEqual([TOMORROW, "2027-03-09"]);
   });
 
   test("creates seasons that cannot be extended into each other", async ({ school }) => {
